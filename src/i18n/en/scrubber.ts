@@ -1,0 +1,1 @@
+export const scrubber = {} as const;

@@ -1,0 +1,3 @@
+export type Units = 'metric' | 'imperial';
+
+export type ClockFormat = '12' | '24';
