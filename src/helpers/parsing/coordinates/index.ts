@@ -1,0 +1,48 @@
+import { i18n } from '@/i18n';
+
+import { normalizeText } from '../normalize';
+import { type ParseResult, rejectInput, rejectWithMessage } from '../result';
+import { type Axis, matchCoordinate, resolveCoordinate } from './axis';
+import { isLink, parseLink } from './link';
+import { normalizeNotation } from './notation';
+import { type Coordinates, parsePair } from './pair';
+
+const MAX_TEXT_LENGTH = 2000;
+
+/** Any space but those in "geo: 48.5, 11.25", which belong to the link. */
+const WORD_SEPARATOR = /(?<!\d,|geo:) | (?!-?\d)/i;
+
+const rejectLongText = (): ParseResult<never> =>
+  rejectWithMessage(i18n.t('parsing.tooLong', { maxLength: MAX_TEXT_LENGTH }));
+
+/** Parses a written pair, a map link, or shared text that contains one link. */
+export const parseCoordinates = (text: string): ParseResult<Coordinates> => {
+  if (text.length > MAX_TEXT_LENGTH) return rejectLongText();
+
+  const words = normalizeText(text).split(WORD_SEPARATOR);
+  const [link, secondLink] = new Set(words.filter(isLink));
+  if (secondLink) return rejectInput('multipleLinks');
+
+  const pairResult = parsePair(words.filter((word) => word !== link).join(' '));
+  if (!link) return pairResult;
+
+  // A dropped pin is often shared as its coordinates beside a short link.
+  const linkResult = parseLink(link);
+  return !linkResult.ok && pairResult.ok ? pairResult : linkResult;
+};
+
+const parseAxis = (text: string, axis: Axis): ParseResult<number> => {
+  if (text.length > MAX_TEXT_LENGTH) return rejectLongText();
+
+  const token = matchCoordinate(normalizeNotation(text));
+  if (token) return resolveCoordinate(token, axis);
+  return rejectInput(axis === 'lat' ? 'invalidLatitude' : 'invalidLongitude');
+};
+
+/** Parses degrees north, from −90 to 90. */
+export const parseLatitude = (text: string): ParseResult<number> =>
+  parseAxis(text, 'lat');
+
+/** Parses degrees east, from −180 to 180. */
+export const parseLongitude = (text: string): ParseResult<number> =>
+  parseAxis(text, 'lon');

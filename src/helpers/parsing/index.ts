@@ -1,0 +1,7 @@
+export { parseAngle } from './angle';
+export { parseCoordinates, parseLatitude, parseLongitude } from './coordinates';
+export { parseDuration, parseShutter } from './duration';
+export { parseAperture, parseIso } from './exposure';
+export { parseDistance, parseHeight } from './length';
+export { parseInteger, parseNumber } from './number';
+export type { ParseResult } from './result';
