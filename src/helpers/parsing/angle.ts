@@ -12,14 +12,17 @@ const DEGREES_MINUTES_SECONDS =
 const DEGREE_WORD = /(?<=\d) ?(?:degrees?|deg|d(?![a-z])|\*)/gi;
 const MINUTE_WORD = /(?<=° ?[\d.,]{1,12}) ?(?:minutes?|min|m)/gi;
 const SECOND_WORD = /(?<=\d) ?(?:seconds?|sec)/gi;
-/** The "s" of "30m15s" has the case of its "m"; in "30m15S" it means south. */
+// An "s" in the case of the word before it is a unit or a plural ("30m15s",
+// "30 mins"). In the other case it means south ("30m15S", "33degS").
 const SECOND_LETTER =
-  /(?<=m ?[\d.,]{1,12})s(?!ec)|(?<=M ?[\d.,]{1,12})S(?!EC)/g;
+  /(?<=m(?:ins?)? ?[\d.,]{1,12} ?)s(?![a-z]{2})|(?<=M(?:INS?)? ?[\d.,]{1,12} ?)S(?![A-Z]{2})/g;
+const PLURAL_LETTER = /(?<=[Dd]eg|[Mm]in|[Ss]ec)s|(?<=DEG|MIN|SEC)S/g;
 
 /** Rewrites "29d30m15s" and "29 deg 30 min 15 sec" with °, ' and ". */
 export const replaceAngleWords = (text: string): string =>
   text
     .replace(SECOND_LETTER, '"')
+    .replace(PLURAL_LETTER, '')
     .replace(SECOND_WORD, '"')
     .replace(DEGREE_WORD, '°')
     .replace(MINUTE_WORD, "'");

@@ -37,7 +37,7 @@ const readSeconds = (
       : rejectInput(invalidKey);
   }
   return readQuantity(text.replace(QUOTE_AS_DECIMAL_POINT, '$1.$2'), {
-    units: TIME_UNITS,
+    unitSystems: [TIME_UNITS],
     defaultFactor: 1,
     invalidKey,
   });

@@ -14,6 +14,9 @@ const T_STOP = /^t ?\/? ?\d/;
 const ISO_LABEL = /^(?:iso|asa)[ :-]*| ?(?:iso|asa)$/;
 const THOUSANDS_SUFFIX = /^(\d+)(?:[.,](\d{1,3}))? ?k$/;
 
+const rejectAperture = (): ParseResult<never> =>
+  rejectWithMessage(i18n.t('parsing.invalidAperture', APERTURE_RANGE));
+
 const readAperture = (text: string): ParseResult<number> => {
   if (T_STOP.test(text)) return rejectInput('tStop');
   if (ZOOM_RANGE.test(text)) return rejectInput('zoomAperture');
@@ -22,7 +25,7 @@ const readAperture = (text: string): ParseResult<number> => {
   const result = readNumber(text.replace(APERTURE_PREFIX, ''), 'invalidNumber');
   return result.ok && result.value >= min && result.value <= max
     ? result
-    : rejectWithMessage(i18n.t('parsing.invalidAperture', APERTURE_RANGE));
+    : rejectAperture();
 };
 
 /** Rewrites "12.8k" as "12800". */
@@ -40,7 +43,7 @@ const readIso = (text: string): ParseResult<number> => {
 
 /** Parses an f-number from 0.7 to 64. */
 export const parseAperture = (text: string): ParseResult<number> =>
-  parseField(text, readAperture);
+  text.trim() ? parseField(text, readAperture) : rejectAperture();
 
 /** Parses an ISO speed: an integer above 0. */
 export const parseIso = (text: string): ParseResult<number> =>

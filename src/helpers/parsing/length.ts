@@ -13,11 +13,14 @@ import { readSignedValue, removeSeparators } from './number';
 import { readQuantity, requirePositive, type Unit } from './quantity';
 import { type ParseResult, rejectInput, rejectWithMessage } from './result';
 
-const LENGTH_UNITS: readonly Unit[] = [
+const METRIC_UNITS: readonly Unit[] = [
   { pattern: /^(?:mm|millimet(?:re|er)s?)$/, factor: 0.001 },
   { pattern: /^(?:cm|centimet(?:re|er)s?)$/, factor: 0.01 },
   { pattern: /^(?:m|met(?:re|er)s?)$/, factor: 1 },
   { pattern: /^(?:km|kilomet(?:re|er))s?$/, factor: METRES_PER_KILOMETRE },
+];
+
+const IMPERIAL_UNITS: readonly Unit[] = [
   { pattern: /^(?:in|inch|inches|")$/, factor: METRES_PER_INCH },
   {
     pattern: /^(?:ft|foot|feet|')$/,
@@ -35,7 +38,7 @@ const POINT_GROUPED_HEIGHT = /^([1-9]\d?\.\d{3}) ?(?:m|met\w+|ft|feet)?$/;
 const readMetres = (text: string, units: Units): ParseResult<number> =>
   readSignedValue(text, (unsignedText) =>
     readQuantity(unsignedText, {
-      units: LENGTH_UNITS,
+      unitSystems: [METRIC_UNITS, IMPERIAL_UNITS],
       defaultFactor: units === 'imperial' ? METRES_PER_FOOT : 1,
       invalidKey: 'invalidLength',
     }),

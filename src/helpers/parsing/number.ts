@@ -9,7 +9,7 @@ import {
   rejectWithMessage,
 } from './result';
 
-const SIGN = /^[+-] ?/;
+export const SIGN = /^([+-]) ?/;
 /** A trailing separator is valid, so "2." shows no error on the way to "2.8". */
 const DECIMAL = /^(?:\d+(?:[.,]\d*)?|[.,]\d+)$/;
 const GROUPED_INTEGER = /^[1-9]\d{0,2}([ ,.'])\d{3}(?:\1\d{3})*$/;
@@ -30,7 +30,7 @@ export const convertDecimal = (text: string): number =>
 /** Subtracts from 0 because unary minus would return −0. */
 export const negateValue = (value: number): number => 0 - value;
 
-/** Reads an unsigned number; rejects text that is none with `invalidKey`. */
+/** Reads an unsigned number; rejects any other text with `invalidKey`. */
 export const readNumber = (
   text: string,
   invalidKey: ErrorKey,

@@ -15,7 +15,8 @@ export interface Unit {
 }
 
 interface QuantityFormat {
-  units: readonly Unit[];
+  /** All terms share one system: "1 m 3.28 ft" is a conversion, not a sum. */
+  unitSystems: (readonly Unit[])[];
   /** The factor of a number typed without any unit. */
   defaultFactor: number;
   invalidKey: ErrorKey;
@@ -25,20 +26,34 @@ interface QuantityFormat {
 const TERM_BOUNDARY = /(?<=[a-z'"])(?:[.,]? (?:and )?)?(?=\d)|(?<=')-(?=\d)/;
 const NUMBER_WITH_UNIT = /^([\d ,.]+?) ?([a-z]+|['"])\.?$/;
 
+const splitTerms = (text: string) =>
+  text.split(TERM_BOUNDARY).map((term) => {
+    const [, numberText = term, unitText = ''] =
+      NUMBER_WITH_UNIT.exec(term) ?? [];
+    return { numberText, unitText };
+  });
+
+const findUnit = (units: readonly Unit[], unitText: string): Unit | undefined =>
+  units.find(({ pattern }) => pattern.test(unitText));
+
 /** Sums the terms of an unsigned quantity, such as "2m30s", in the base unit. */
 export const readQuantity = (
   text: string,
-  { units, defaultFactor, invalidKey }: QuantityFormat,
+  { unitSystems, defaultFactor, invalidKey }: QuantityFormat,
 ): ParseResult<number> => {
+  const terms = splitTerms(text);
+  const units = unitSystems.find((system) =>
+    terms.every(({ unitText }) => !unitText || findUnit(system, unitText)),
+  );
+  if (!units) return rejectInput(invalidKey);
+
   let total = 0;
   let previousFactor = Infinity;
   let bareFactor: number | undefined = defaultFactor;
 
-  for (const term of text.split(TERM_BOUNDARY)) {
-    const [, numberText = term, unitText = ''] =
-      NUMBER_WITH_UNIT.exec(term) ?? [];
-    const unit = units.find(({ pattern }) => pattern.test(unitText));
-    const factor = unitText ? unit?.factor : bareFactor;
+  for (const { numberText, unitText } of terms) {
+    const unit = findUnit(units, unitText);
+    const factor = unit?.factor ?? bareFactor;
     if (!factor || factor >= previousFactor) return rejectInput(invalidKey);
 
     const amount = readNumber(numberText, invalidKey);

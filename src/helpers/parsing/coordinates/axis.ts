@@ -1,7 +1,7 @@
 import { i18n } from '@/i18n';
 
 import { matchAngle, sumAngle } from '../angle';
-import { negateValue } from '../number';
+import { negateValue, SIGN } from '../number';
 import {
   acceptValue,
   type ParseResult,
@@ -35,9 +35,8 @@ const AXIS_RULES = {
 } as const;
 
 const LABEL =
-  /^(?:latitude|longitude|lat|long?|lng)\.? ?[:=]? ?| (?:latitude|longitude|lat|long?|lng)$/;
-const HEMISPHERE = /^[nsewo] ?| ?[nsewo]$/;
-const SIGN = /^[+-] ?/;
+  /^(latitude|longitude|lat|long?|lng)\.? ?[:=]? ?| (latitude|longitude|lat|long?|lng)$/;
+const HEMISPHERE = /^([nsewo]):? ?| ?([nsewo])$/;
 
 const getLabelAxis = (label: string): Axis =>
   label.includes('lat') ? 'lat' : 'lon';
@@ -45,12 +44,12 @@ const getLabelAxis = (label: string): Axis =>
 const getHemisphereAxis = (hemisphere: string): Axis =>
   hemisphere === 'n' || hemisphere === 's' ? 'lat' : 'lon';
 
-/** Returns the trimmed first match of `pattern`, and `text` without it. */
+/** Returns the text that `pattern` captures, and `text` without the match. */
 const extractMatch = (
   text: string,
   pattern: RegExp,
-): [match: string | undefined, remainder: string] => [
-  pattern.exec(text)?.[0].trim(),
+): [capture: string | undefined, remainder: string] => [
+  pattern.exec(text)?.slice(1).join(''),
   text.replace(pattern, ''),
 ];
 

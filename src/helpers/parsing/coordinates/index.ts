@@ -3,14 +3,11 @@ import { i18n } from '@/i18n';
 import { normalizeText } from '../normalize';
 import { type ParseResult, rejectInput, rejectWithMessage } from '../result';
 import { type Axis, matchCoordinate, resolveCoordinate } from './axis';
-import { isLink, parseLink } from './link';
+import { isLink, parseLink, splitWords } from './link';
 import { normalizeNotation } from './notation';
 import { type Coordinates, parsePair } from './pair';
 
 const MAX_TEXT_LENGTH = 2000;
-
-/** Any space but those in "geo: 48.5, 11.25", which belong to the link. */
-const WORD_SEPARATOR = /(?<!\d,|geo:) | (?!-?\d)/i;
 
 const rejectLongText = (): ParseResult<never> =>
   rejectWithMessage(i18n.t('parsing.tooLong', { maxLength: MAX_TEXT_LENGTH }));
@@ -19,8 +16,8 @@ const rejectLongText = (): ParseResult<never> =>
 export const parseCoordinates = (text: string): ParseResult<Coordinates> => {
   if (text.length > MAX_TEXT_LENGTH) return rejectLongText();
 
-  const words = normalizeText(text).split(WORD_SEPARATOR);
-  const [link, secondLink] = new Set(words.filter(isLink));
+  const words = splitWords(normalizeText(text));
+  const [link, secondLink] = Array.from(new Set(words.filter(isLink)));
   if (secondLink) return rejectInput('multipleLinks');
 
   const pairResult = parsePair(words.filter((word) => word !== link).join(' '));

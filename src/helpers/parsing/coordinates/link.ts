@@ -3,6 +3,9 @@ import { normalizeNotation } from './notation';
 import { type Coordinates, parsePair } from './pair';
 
 const LINK = /\bgeo:|:\/\/|[a-z]\.[a-z]{2,6}[/?]/i;
+const SCHEME_AFTER_TEXT = /(?<=(?:^| )[a-z]{1,30}:)(?=https?:)/gi;
+/** The spaces in "geo: 48.5, 11.25" and "?q=48.5, 11.25". */
+const SPACE_INSIDE_LINK = /(?<=geo:|(?:geo: ?|[=@])-?[\d.]{1,20},) (?=-?\d)/gi;
 const ENCLOSING_PUNCTUATION = /^[("'<[]{1,3}|[)"'>\].,;!]{1,3}$/g;
 const PERCENT_ESCAPES = /(?:%[\da-f]{2})+/gi;
 
@@ -23,7 +26,7 @@ const PIN_PATTERNS = [
   /^(?=.*[?&]mlat=([^&#]+))(?=.*[?&]mlon=([^&#]+))/,
   /[?&]sp=point\.([^_&]+)_([^_&]+)/i,
   /[?&](?:coordinate|marker|destination|daddr|viewpoint|cbll)=([^&#]+)/,
-  /[?&](?:q|query|where1)=(?:loc:|[^&#@]*@)?([^&#(]+)/,
+  /[?&](?:q|query|where1)=(?:loc:|[^&#@]*@|\()?([^&#(]+)/,
   /\/maps\/(?:place|search)\/([^/?]+)/,
   /\/maps\/dir\/[^/]*\/([^/?]+)(?:\/@|\/?\?|\/?$)/,
 ];
@@ -37,13 +40,19 @@ const VIEWPORT_PATTERNS = [
   /\/@([^,/]+),([^,/?]+)/,
   /[#&]map=[\d.]+\/([^/]+)\/([^/&]+)/,
   /[?&]cp=([^~&]+)~([^&#]+)/,
-  ...LABELLED_PATTERNS,
 ];
 
 /** Tells coordinates from a place name or postcode in the same parameter. */
 const COORDINATE_CHARACTERS = /^[\d nsew.,;:°'"-]+$/;
-const TWO_NUMBERS = /\d[^\d.-][^\d]{0,8}\d/;
+const TWO_NUMBERS = /\d[^\d.-]\D{0,8}\d/;
 const SINGLE_COMMA = /^([^,]+),([^,]+)$/;
+
+/** Splits `text` so that each link is one word. */
+export const splitWords = (text: string): string[] =>
+  text
+    .replace(SCHEME_AFTER_TEXT, ' ')
+    .replace(SPACE_INSIDE_LINK, '')
+    .split(' ');
 
 export const isLink = (word: string): boolean => LINK.test(word);
 
@@ -72,7 +81,7 @@ const selectPatterns = (link: string): RegExp[] => {
   if (!LATITUDE_FIRST_SERVICE.test(link)) return LABELLED_PATTERNS;
   // A route's viewport is centred between its ends, on neither of them.
   if (ROUTE_LINK.test(link)) return PIN_PATTERNS;
-  return [...PIN_PATTERNS, ...VIEWPORT_PATTERNS];
+  return [...PIN_PATTERNS, ...LABELLED_PATTERNS, ...VIEWPORT_PATTERNS];
 };
 
 /** Parses the pin of a map link or geo: URI, or else its viewport's centre. */

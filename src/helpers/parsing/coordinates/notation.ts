@@ -6,7 +6,7 @@ const BRACKETS = /[()[\]{}<>]/g;
 /** A JSON key or string value; the quotes of 15" and 30' follow a digit. */
 const QUOTED_TEXT = /(?<!\d ?)(["'])([^"']{1,60})\1/g;
 const CAPTION =
-  /^(?:(?:gps )?(?:coordinates|coords|location|position)|gps|lat(?:itude)?[ ,/]{0,3}(?:longitude|long?|lng)) ?[:=]? ?/;
+  /^(?:(?:gps )?(?:coordinates|coords|location|position)|gps|@|lat(?:itude)?[ ,/]{0,3}(?:longitude|long?|lng)) ?[:=]? ?/;
 /** Wikipedia's coordinates copy as three spellings with slashes between them. */
 const REPEATED_SPELLINGS = /(?<=[ew]) \/ [^/]+[ew] \/ [^/]+$/;
 const FINAL_PUNCTUATION = / ?[.,;]$/;

@@ -23,7 +23,7 @@ const REJECTED_FORMATS: readonly [RegExp, ErrorKey][] = [
 ];
 
 /** GeoJSON arrays put longitude first; other arrays put latitude first. */
-const ARRAY_NOTATION = /^\[.*\]$/;
+const ARRAY_NOTATION = /\[[^[\]]+\]/;
 
 const resolveSplit = ({ first, second }: Split): ParseResult<Coordinates> => {
   if (first.axis && first.axis === second.axis) return rejectInput('sameAxis');
