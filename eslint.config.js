@@ -66,6 +66,10 @@ module.exports = defineConfig([
     rules: {
       '@typescript-eslint/consistent-type-imports': 'error',
       '@typescript-eslint/no-explicit-any': 'error',
+      '@typescript-eslint/no-require-imports': [
+        'error',
+        { allow: ['\\.(dat|json|png)$', '^browser-geo-tz$'] },
+      ],
     },
   },
   {

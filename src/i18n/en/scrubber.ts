@@ -1,1 +1,32 @@
-export const scrubber = {} as const;
+export const scrubber = {
+  label: 'Time scrubber',
+  hint: 'Shows the light and the height of the sun, moon and core. Moves one minute at a time.',
+  hourEarlier: 'One hour earlier',
+  hourLater: 'One hour later',
+  previousDay: 'Previous day',
+  nextDay: 'Next day',
+  now: 'Now',
+  changeDate: 'Change date, {{date}}',
+  changeTime: 'Change time, {{time}}',
+  date: {
+    title: 'Choose a date',
+    today: 'Today',
+    changeMonth: 'Change month, {{month}}',
+    changeYear: 'Change year, {{year}}',
+    earlierYears: 'Earlier years',
+    laterYears: 'Later years',
+  },
+  time: {
+    title: 'Set the time',
+    field: 'Local time',
+    confirm: 'Set time',
+    invalid: 'Enter a time such as 21:30 or 9:30 PM.',
+    skipped: 'The clocks go forward on this date and skip that time.',
+    shortcuts: 'Jump to',
+    sunrise: 'Sunrise',
+    solarNoon: 'Solar noon',
+    sunset: 'Sunset',
+    moonrise: 'Moonrise',
+    moonset: 'Moonset',
+  },
+} as const;

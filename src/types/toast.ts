@@ -1,0 +1,5 @@
+export interface Toast {
+  kind: 'success' | 'info' | 'error';
+  message: string;
+  action?: { label: string; onPress: () => void };
+}
