@@ -1,0 +1,3 @@
+import type { AdSlot } from '../ad-slot';
+
+export const createAdSlot = (): AdSlot => ({});

@@ -1,0 +1,3 @@
+import type { AttitudeService } from '../attitude';
+
+export const createAttitudeService = (): AttitudeService => ({});

@@ -1,0 +1,3 @@
+import type { MapPicker } from '../map-picker';
+
+export const createMapPicker = (): MapPicker => ({});

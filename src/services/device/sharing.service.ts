@@ -1,0 +1,3 @@
+import type { SharingService } from '../sharing';
+
+export const createSharingService = (): SharingService => ({});

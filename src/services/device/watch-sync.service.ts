@@ -1,0 +1,3 @@
+import type { WatchSyncService } from '../watch-sync';
+
+export const createWatchSyncService = (): WatchSyncService => ({});

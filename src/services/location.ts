@@ -1,0 +1,13 @@
+import type { Observer } from '@/astronomy';
+
+import type { PermissionService } from './permission';
+
+export interface DevicePosition extends Observer {
+  accuracyM: number | null;
+  elevationM: number | null;
+}
+
+export interface LocationService extends PermissionService {
+  /** Rejects if location is switched off. It has no timeout of its own. */
+  getPosition: () => Promise<DevicePosition>;
+}
