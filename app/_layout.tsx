@@ -1,0 +1,4 @@
+export { CrashScreen as ErrorBoundary } from '@/screens/root/CrashScreen';
+export { RootLayout as default } from '@/screens/root/RootLayout';
+
+export const unstable_settings = { anchor: '(tabs)' };

@@ -1,0 +1,19 @@
+import { useTranslation } from 'react-i18next';
+
+import type { Night } from '@/astronomy';
+
+import { Badge } from './Badge';
+
+interface ScoreBadgeProps {
+  night: Night;
+}
+
+export const ScoreBadge = ({ night }: ScoreBadgeProps) => {
+  const { t } = useTranslation();
+  return (
+    <Badge
+      label={t('night.score', { score: night.score })}
+      dotColor={night.coreVisibleMs > 0 ? 'accent' : 'muted'}
+    />
+  );
+};

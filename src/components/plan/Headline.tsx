@@ -1,0 +1,22 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import type { HeadlineText } from '@/helpers/plan/headlines';
+
+import { AppText } from '../AppText';
+
+interface HeadlineProps extends HeadlineText {
+  accessory?: ReactNode;
+}
+
+export const Headline = ({ title, subtitle, accessory }: HeadlineProps) => (
+  <View className="gap-0.5">
+    <View className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
+      <AppText role="heading" variant="heading" className="shrink">
+        {title}
+      </AppText>
+      {accessory}
+    </View>
+    <AppText color="muted">{subtitle}</AppText>
+  </View>
+);

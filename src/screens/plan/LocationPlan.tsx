@@ -1,0 +1,29 @@
+import { Page } from '@/components/Page';
+import { PageScroll } from '@/components/PageScroll';
+import type { ActiveLocation } from '@/types/location';
+
+import { AdBanner } from '../ads/AdBanner';
+import { StaleFixBanner } from '../shared/StaleFixBanner';
+import { TimeScrubber } from '../shared/TimeScrubber';
+import { PlanShotsCard } from '../shots/PlanShotsCard';
+import { PlanCards } from './PlanCards';
+import { PlanHeader } from './PlanHeader';
+
+interface LocationPlanProps {
+  location: ActiveLocation;
+}
+
+/** Does not read the plan time, so a scrubber step renders only the parts that do. */
+export const LocationPlan = ({ location }: LocationPlanProps) => (
+  <Page>
+    <PlanHeader location={location} />
+    <PageScroll isFullWidth>
+      {location.gpsFix && <StaleFixBanner gpsFix={location.gpsFix} />}
+      <PlanCards site={location}>
+        <PlanShotsCard location={location} />
+        <AdBanner />
+      </PlanCards>
+    </PageScroll>
+    <TimeScrubber site={location} />
+  </Page>
+);
