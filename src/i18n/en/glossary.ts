@@ -1,1 +1,15 @@
-export const glossary = {} as const;
+export const glossary = {
+  title: 'Glossary',
+  search: 'Search the glossary',
+  searchPlaceholder: 'Search {{count}} terms',
+  clearSearch: 'Clear search',
+  related: 'Related terms',
+  digitSection: '0–9',
+  nameMatches: 'Terms',
+  definitionMatches: 'Mentioned in',
+  noMatch: {
+    title: 'No matching term.',
+    message: 'Check the spelling, or try a shorter word.',
+    action: 'Show all terms',
+  },
+} as const;
