@@ -1,1 +1,7 @@
-export const locations = {} as const;
+export const locations = {
+  map: {
+    hint: 'Tap the map to drop a pin',
+    offline: 'Map needs a connection; enter coordinates or use GPS.',
+    noKey: 'This version has no map; enter coordinates or use GPS.',
+  },
+} as const;

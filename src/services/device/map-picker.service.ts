@@ -1,3 +1,0 @@
-import type { MapPicker } from '../map-picker';
-
-export const createMapPicker = (): MapPicker => ({});
