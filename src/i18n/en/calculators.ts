@@ -1,1 +1,4 @@
-export const calculators = {} as const;
+export const calculators = {
+  aperture: 'f/{{value}}',
+  units: { h: 'h', min: 'min', s: 's', mm: 'mm' },
+} as const;
