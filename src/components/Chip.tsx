@@ -29,7 +29,7 @@ export const Chip = ({
       aria-label={accessibilityLabel}
       aria-selected={isSelected}
       onPress={() => onPress()}
-      className={`min-h-11 flex-row items-center justify-center gap-1.5 rounded-xl border active:opacity-70 ${isStretched ? 'flex-1' : 'px-3.5'} ${isSelected ? 'border-accent bg-button' : 'border-outline bg-panel'}`}
+      className={`min-h-11 flex-row items-center justify-center gap-1.5 rounded-xl border active:opacity-70 ${isStretched ? 'flex-1' : 'min-w-11 px-3.5'} ${isSelected ? 'border-accent bg-button' : 'border-outline bg-panel'}`}
     >
       {icon && <Icon name={icon} size={18} color={color} />}
       <AppText variant="label" color={color} numberOfLines={1}>

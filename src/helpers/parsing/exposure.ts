@@ -5,7 +5,7 @@ import { readInteger, readNumber } from './number';
 import { requirePositive } from './quantity';
 import { type ParseResult, rejectInput, rejectWithMessage } from './result';
 
-const APERTURE_RANGE = { min: 0.7, max: 64 };
+export const APERTURE_RANGE = { min: 0.7, max: 64 };
 
 /** "f/", "f", or the "1:" engraved on lenses. */
 const APERTURE_PREFIX = /^(?:[fƒ] ?[/:]?|1 ?:) ?/;

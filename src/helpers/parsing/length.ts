@@ -8,10 +8,15 @@ import {
 import { i18n } from '@/i18n';
 import type { Units } from '@/types/settings';
 
-import { parseField } from './normalize';
+import { normalizeText, parseField } from './normalize';
 import { readSignedValue, removeSeparators } from './number';
 import { readQuantity, requirePositive, type Unit } from './quantity';
-import { type ParseResult, rejectInput, rejectWithMessage } from './result';
+import {
+  acceptValue,
+  type ParseResult,
+  rejectInput,
+  rejectWithMessage,
+} from './result';
 
 const METRIC_UNITS: readonly Unit[] = [
   { pattern: /^(?:mm|millimet(?:re|er)s?)$/, factor: 0.001 },
@@ -54,6 +59,15 @@ export const parseDistance = (
       ? rejectInput('infiniteDistance')
       : requirePositive(readMetres(normalizedText, units)),
   );
+
+/** Like `parseDistance`, but "∞", "inf" and "infinity" are valid. */
+export const parseDistanceOrInfinity = (
+  text: string,
+  units: Units,
+): ParseResult<number> =>
+  INFINITY.test(normalizeText(text).toLowerCase())
+    ? acceptValue(Infinity)
+    : parseDistance(text, units);
 
 /** Like `parseDistance`, but 0 and negative values are valid. */
 export const parseHeight = (text: string, units: Units): ParseResult<number> =>

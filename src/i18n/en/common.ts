@@ -92,6 +92,7 @@ export const common = {
       settings: 'settings',
       shots: 'saved shots',
       sky: 'sky view settings',
+      watch: 'watch settings',
     },
     readFailed:
       'Your {{name}} could not be loaded. Nothing was erased, but changes cannot be saved yet.',
