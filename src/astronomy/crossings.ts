@@ -11,7 +11,7 @@ import type { Body, Interval, Observer } from './types';
 const COSINE_TOLERANCE = 1e-5;
 
 export interface AltitudeThreshold {
-  /** Geometric topocentric altitude. */
+  /** Geometric and topocentric. Beyond ±18°, a grazing crossing can be missed. */
   altitudeDeg: number;
   /** The body's radius, if its upper limb is tested instead of its centre. */
   limbOffsetKm?: number;
