@@ -1,0 +1,44 @@
+import { SECOND_MS } from '@/helpers/duration';
+import { rejectAfterTimeout } from '@/helpers/timeout';
+import type { WatchSyncService } from '@/services/watch-sync';
+import {
+  finishWatchSync,
+  startWatchSync,
+  useWatchStatusStore,
+  type WatchStatus,
+} from '@/stores/watch-status.store';
+
+export const WATCH_SYNC_TIMEOUT_MS = 15 * SECOND_MS;
+
+const deliverPayload = async (
+  watchSync: WatchSyncService,
+  payloadText: string | null,
+  sentPayloadText: string | null,
+): Promise<WatchStatus> => {
+  if (!(await watchSync.isAvailable())) return { kind: 'unavailable' };
+  if (payloadText === null) return { kind: 'noLocation' };
+  if (payloadText !== sentPayloadText) await watchSync.sendPayload(payloadText);
+
+  const watchNames = await watchSync.listConnectedWatchNames();
+  return watchNames.length > 0
+    ? { kind: 'sent', watchNames }
+    : { kind: 'queued' };
+};
+
+/**
+ * Sends `payloadText` if it has changed or `isForced` is set, and refreshes the
+ * status. With null, the watch keeps its last location. Never rejects.
+ */
+export const syncWatch = async (
+  watchSync: WatchSyncService,
+  payloadText: string | null,
+  { isForced = false } = {},
+): Promise<void> => {
+  const { sentPayloadText } = useWatchStatusStore.getState();
+  const syncId = startWatchSync();
+  const status = await rejectAfterTimeout(
+    deliverPayload(watchSync, payloadText, isForced ? null : sentPayloadText),
+    WATCH_SYNC_TIMEOUT_MS,
+  ).catch((): WatchStatus => ({ kind: 'failed' }));
+  finishWatchSync(syncId, status, payloadText);
+};
