@@ -1,3 +1,0 @@
-import type { AdSlot } from '../ad-slot';
-
-export const createAdSlot = (): AdSlot => ({});
