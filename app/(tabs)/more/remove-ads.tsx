@@ -1,0 +1,1 @@
+export { RemoveAdsScreen as default } from '@/screens/ads/RemoveAdsScreen';
