@@ -1,7 +1,18 @@
-import { View } from 'react-native';
+import { useTranslation } from 'react-i18next';
 
 import type { TimeFormat } from '@/helpers/format';
+import { describeBodies } from '@/helpers/sky/descriptions';
+import { projectScene } from '@/helpers/sky/frame';
+import { createPreviewView } from '@/helpers/sky/preview-view';
+import {
+  createSkyScene,
+  getFacingDirection,
+  selectSubject,
+} from '@/helpers/sky/scene';
 import type { Site } from '@/types/location';
+
+import { Figure } from '../Figure';
+import { SkyDrawing } from './drawing/SkyDrawing';
 
 interface SkyPreviewProps {
   site: Site;
@@ -10,6 +21,33 @@ interface SkyPreviewProps {
   height: number;
 }
 
-export const SkyPreview = ({ height }: SkyPreviewProps) => (
-  <View className="bg-astronomical" style={{ height }} />
-);
+/** The sky at `instantMs`, facing the body that matters then. */
+export const SkyPreview = ({
+  site,
+  instantMs,
+  timeFormat,
+  height,
+}: SkyPreviewProps) => {
+  const { t } = useTranslation();
+  const scene = createSkyScene(site, instantMs, timeFormat);
+  const subject = selectSubject(scene);
+
+  return (
+    <Figure
+      summary={t('skyScene.summaries.preview', {
+        bodies: describeBodies([subject]),
+      })}
+      height={height}
+    >
+      {(size) => (
+        <SkyDrawing
+          frame={projectScene(
+            scene,
+            createPreviewView(getFacingDirection(subject), size),
+            'preview',
+          )}
+        />
+      )}
+    </Figure>
+  );
+};

@@ -1,1 +1,11 @@
-export const skyScene = {} as const;
+export const skyScene = {
+  high: '{{angle}} high',
+  below: '{{angle}} below',
+  bodySummary: '{{name}} at {{bearing}}, {{height}}.',
+  summaries: {
+    preview: 'Drawing of the sky. {{bodies}}',
+    map: 'Sky map. {{bodies}}',
+    camera: 'Camera view. {{bodies}}',
+    dial: 'Compass dial. {{bodies}}',
+  },
+} as const;

@@ -1,0 +1,105 @@
+import { toHorizonVector } from '@/astronomy';
+
+import { computeDotProduct } from '../vector';
+import { projectArc, type ProjectedArc } from './arc-projection';
+import {
+  type ProjectedGlow,
+  projectMilkyWay,
+  projectTwilightGlow,
+} from './glows';
+import { type ProjectedHorizon, projectHorizon } from './horizon-projection';
+import { layOutLabels, type SkyLabel } from './labels';
+import type { Lighting } from './lighting';
+import {
+  computeMoonAppearance,
+  type Marker,
+  type MoonAppearance,
+  projectMarker,
+} from './markers';
+import type { Rectangle, SkyView } from './projection';
+import { selectSubject, type SkyScene } from './scene';
+import { projectNamedStars, projectStars, type StarBatch } from './stars';
+
+/** Over the camera image the band shows where it is, even when it is invisible. */
+const MIN_CAMERA_MILKY_WAY_OPACITY = 0.55;
+
+/** A preview shows only the subject's arc, and names nothing. */
+export type FrameStyle = 'preview' | 'map' | 'camera';
+
+/** Everything that one drawing of the sky needs, in screen coordinates. */
+export interface SkyFrame {
+  style: FrameStyle;
+  view: SkyView;
+  lighting: Lighting;
+  /** 1 when facing the sun's azimuth, 0 when facing away from it. */
+  sunwardFraction: number;
+  horizon: ProjectedHorizon;
+  glows: ProjectedGlow[];
+  starBatches: StarBatch[];
+  arcs: ProjectedArc[];
+  markers: Marker[];
+  moon: MoonAppearance;
+  labels: SkyLabel[];
+}
+
+const projectGlows = (scene: SkyScene, view: SkyView, style: FrameStyle) => {
+  const { milkyWayOpacity } = scene.lighting;
+  if (style === 'camera') {
+    const opacity = Math.max(milkyWayOpacity, MIN_CAMERA_MILKY_WAY_OPACITY);
+    return projectMilkyWay(scene, view, opacity);
+  }
+  return [
+    ...projectMilkyWay(scene, view, milkyWayOpacity),
+    ...projectTwilightGlow(scene, view),
+  ];
+};
+
+const computeSunwardFraction = ({ bodies }: SkyScene, view: SkyView) => {
+  const sunward = toHorizonVector({ ...bodies.sun, altitudeDeg: 0 });
+  return ((1 + computeDotProduct(sunward, view.forward)) / 2) ** 2;
+};
+
+/**
+ * Projects the directions that `scene` holds, and runs no ephemeris. Labels
+ * stay within `labelArea`.
+ */
+export const projectScene = (
+  scene: SkyScene,
+  view: SkyView,
+  style: FrameStyle,
+  labelArea: Rectangle = { x: 0, y: 0, width: view.width, height: view.height },
+): SkyFrame => {
+  const isPreview = style === 'preview';
+  const subject = selectSubject(scene);
+  const bodies = [
+    subject,
+    ...Object.values(scene.bodies).filter((body) => body !== subject),
+  ];
+  const arcs = (isPreview ? [subject] : bodies).map((body) =>
+    projectArc(body, view),
+  );
+  const markers = Object.values(scene.bodies)
+    .filter(({ isUp }) => isUp || !isPreview)
+    .flatMap((body) => projectMarker(body, view));
+  const stars = isPreview ? [] : projectNamedStars(scene, view);
+  const horizon = projectHorizon(view);
+  const { compassLabels } = horizon;
+
+  return {
+    style,
+    view,
+    lighting: scene.lighting,
+    sunwardFraction: computeSunwardFraction(scene, view),
+    horizon,
+    glows: projectGlows(scene, view, style),
+    starBatches: projectStars(scene, view),
+    arcs,
+    markers,
+    moon: computeMoonAppearance(scene, view),
+    labels: layOutLabels(
+      { markers, arcs, stars, compassLabels },
+      labelArea,
+      !isPreview,
+    ),
+  };
+};

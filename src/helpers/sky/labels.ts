@@ -1,0 +1,134 @@
+import type { Body } from '@/astronomy';
+
+import { clamp } from '../math';
+import type { ProjectedArc } from './arc-projection';
+import type { Marker } from './markers';
+import type { Point, Rectangle } from './projection';
+
+const MAX_LABEL_COUNT = 14;
+const BODY_LABEL_GAP = 22;
+const SMALL_LABEL_GAP = 6;
+
+export const BODY_LABEL_HEIGHT = 26;
+export const SMALL_LABEL_HEIGHT = 16;
+
+/** A rectangle centred on `x` and `y`. */
+interface Box extends Point {
+  width: number;
+  height: number;
+}
+
+export interface SkyLabel extends Box {
+  id: string;
+  text: string;
+  /** A body stands for an hour mark on its arc. */
+  kind: 'marker' | 'star' | Body;
+}
+
+interface LabelSources {
+  markers: Marker[];
+  arcs: ProjectedArc[];
+  stars: { name: string; point: Point }[];
+  /** Text that is already on screen. */
+  compassLabels: Point[];
+}
+
+export const containsPoint = (area: Rectangle, { x, y }: Point): boolean =>
+  x >= area.x &&
+  x <= area.x + area.width &&
+  y >= area.y &&
+  y <= area.y + area.height;
+
+const containsBox = (area: Rectangle, { x, y, width, height }: Box): boolean =>
+  containsPoint(area, { x: x - width / 2, y: y - height / 2 }) &&
+  containsPoint(area, { x: x + width / 2, y: y + height / 2 });
+
+const isOverlapping = (first: Box, second: Box): boolean =>
+  Math.abs(first.x - second.x) < (first.width + second.width) / 2 &&
+  Math.abs(first.y - second.y) < (first.height + second.height) / 2;
+
+// SVG text cannot be measured before it is drawn, so widths are estimates.
+const createMarkerLabel = (marker: Marker, area: Rectangle): SkyLabel => {
+  const width = marker.label.length * 6.1 + 22;
+  const distance = marker.radius + BODY_LABEL_GAP;
+  const fitsAbove = marker.y - distance - BODY_LABEL_HEIGHT / 2 >= area.y;
+  return {
+    id: marker.body,
+    kind: 'marker',
+    text: marker.label,
+    x: clamp(marker.x, area.x + width / 2, area.x + area.width - width / 2),
+    y: marker.y + (fitsAbove ? -distance : distance),
+    width,
+    height: BODY_LABEL_HEIGHT,
+  };
+};
+
+const createSmallLabel = (
+  kind: SkyLabel['kind'],
+  text: string,
+  { x, y }: Point,
+  sideAngleRad = Math.PI / 2,
+): SkyLabel => {
+  const width = text.length * 6 + 10;
+  const height = SMALL_LABEL_HEIGHT;
+  return {
+    id: `${kind} ${text}`,
+    kind,
+    text,
+    x: x + Math.cos(sideAngleRad) * (width / 2 + 2 * SMALL_LABEL_GAP),
+    y: y + Math.sin(sideAngleRad) * (height / 2 + SMALL_LABEL_GAP),
+    width,
+    height,
+  };
+};
+
+/**
+ * Labels each marker in `area`, then the hours and the stars that fit without
+ * covering anything.
+ */
+export const layOutLabels = (
+  { markers, arcs, stars, compassLabels }: LabelSources,
+  area: Rectangle,
+  hasMarkerLabels: boolean,
+): SkyLabel[] => {
+  const obstacles: Box[] = [
+    ...markers.map(({ x, y, radius }) => ({
+      x,
+      y,
+      width: 2 * radius,
+      height: 2 * radius,
+    })),
+    ...compassLabels.map(({ x, y }) => ({ x, y, width: 160, height: 26 })),
+  ];
+  const labels: SkyLabel[] = [];
+  const isFree = (label: SkyLabel) =>
+    !obstacles.some((obstacle) => isOverlapping(obstacle, label)) &&
+    !labels.some(
+      (other) => other.id === label.id || isOverlapping(other, label),
+    );
+
+  for (const marker of hasMarkerLabels ? markers : []) {
+    if (!containsPoint(area, marker)) continue;
+    const label = createMarkerLabel(marker, area);
+    // Near a conjunction, the second label takes the marker's other side.
+    labels.push(
+      isFree(label) ? label : { ...label, y: 2 * marker.y - label.y },
+    );
+  }
+
+  const [subjectHours = [], ...otherHours] = arcs.map(({ body, hourLabels }) =>
+    hourLabels.map(({ text, point, sideAngleRad }) =>
+      createSmallLabel(body, text, point, sideAngleRad),
+    ),
+  );
+  const candidates = [
+    ...subjectHours,
+    ...stars.map(({ name, point }) => createSmallLabel('star', name, point)),
+    ...otherHours.flat(),
+  ];
+  for (const label of candidates) {
+    if (labels.length === MAX_LABEL_COUNT) break;
+    if (containsBox(area, label) && isFree(label)) labels.push(label);
+  }
+  return labels;
+};
