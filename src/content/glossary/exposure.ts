@@ -2,7 +2,7 @@ export const EXPOSURE_ENTRIES = {
   '500-rule': {
     term: '500 rule',
     definition:
-      'A quick limit for keeping stars as points: divide 500 by the focal length times the crop factor to get seconds. It suits pictures viewed small. Enlarged, a modern sensor already shows short trails at that time.',
+      'A quick limit for keeping stars as points: 500 ÷ (focal length × crop factor) seconds. It suits pictures viewed small. Enlarged, a modern sensor already shows short trails at that time.',
     related: ['npf-rule', 'crop-factor', 'star-trails'],
   },
   aperture: {
@@ -61,7 +61,7 @@ export const EXPOSURE_ENTRIES = {
   },
   'exposure-value': {
     term: 'Exposure value',
-    aliases: ['EV', 'light value'],
+    aliases: ['EV', 'light value', 'scene brightness'],
     definition:
       'One number for the brightness of the scene that a set of camera settings suits, counted in stops. EV 0 is 1 second at f/1 and ISO 100. Sunshine is about EV 15, a landscape under a full moon about −3, and the Milky Way about −7.',
     related: ['stop', 'equivalent-exposure', 'sunny-16-rule'],
@@ -140,7 +140,7 @@ export const EXPOSURE_ENTRIES = {
   'sunny-16-rule': {
     term: 'Sunny 16 rule',
     definition:
-      'A way to set a daylight exposure without a meter. In full sun, use f/16 and a shutter speed of 1 divided by the ISO. Open up one stop for hazy sun, two for cloud and three for heavy cloud.',
+      'A way to set a daylight exposure without a meter. In full sun, use f/16 and a shutter speed of 1 divided by the ISO. Open up one stop for slight overcast, two for overcast and three for heavy overcast.',
     related: ['looney-11-rule', 'exposure-value', 'open-shade'],
   },
   't-stop': {
@@ -158,7 +158,7 @@ export const EXPOSURE_ENTRIES = {
   },
   'white-balance': {
     term: 'White balance',
-    aliases: ['colour temperature', 'kelvin'],
+    aliases: ['colour temperature', 'kelvin', 'color temperature'],
     definition:
       'The setting that tells the camera which colour of light counts as white, in kelvin (K). A lower number makes the picture bluer and a higher one makes it warmer.',
     related: ['raw', 'light-pollution'],

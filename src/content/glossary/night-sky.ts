@@ -44,7 +44,7 @@ export const NIGHT_SKY_ENTRIES = {
   },
   'galactic-core': {
     term: 'Galactic core',
-    aliases: ['core', 'galactic centre'],
+    aliases: ['core', 'galactic centre', 'galactic center', 'Milky Way core'],
     definition:
       'The centre of the Milky Way, in Sagittarius, where the band is widest and brightest. It passes overhead at 29° south, stays low in northern Europe and Canada, and never rises north of about 61.5°.',
     related: ['milky-way', 'visibility-window', 'milky-way-season'],

@@ -27,6 +27,7 @@ export const SUN_AND_MOON_ENTRIES = {
   },
   'crescent-moon': {
     term: 'Crescent moon',
+    aliases: ['waxing crescent', 'waning crescent'],
     definition:
       'A moon that is less than half lit. Look for a waxing crescent in the west after sunset and a waning one in the east before sunrise.',
     related: ['earthshine', 'waxing-and-waning'],
@@ -52,6 +53,7 @@ export const SUN_AND_MOON_ENTRIES = {
   },
   'gibbous-moon': {
     term: 'Gibbous moon',
+    aliases: ['waxing gibbous', 'waning gibbous'],
     definition:
       'A moon that is more than half lit but not full. It is up for most of the night.',
     related: ['full-moon', 'waxing-and-waning'],

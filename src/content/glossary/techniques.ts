@@ -67,8 +67,9 @@ export const TECHNIQUE_ENTRIES = {
   },
   stacking: {
     term: 'Stacking',
+    aliases: ['lighten mode'],
     definition:
-      'Combining many frames of one scene in software. Aligning and averaging them cuts noise, by half for four frames. Keeping the brightest value of each pixel builds star trails.',
+      'Combining many frames of one scene in software. Aligning and averaging them cuts noise, by half for four frames. Lighten mode, which keeps the brightest value of each pixel, builds star trails.',
     related: ['noise', 'star-trails', 'focus-stacking'],
   },
   'star-tracker': {

@@ -1,8 +1,6 @@
 export const glossary = {
   title: 'Glossary',
-  search: 'Search the glossary',
-  searchPlaceholder: 'Search {{count}} terms',
-  clearSearch: 'Clear search',
+  search: 'Search terms',
   related: 'Related terms',
   digitSection: '0–9',
   nameMatches: 'Terms',
