@@ -1,1 +1,30 @@
-export const recipes = {} as const;
+export const recipes = {
+  title: 'Recipes',
+  all: 'All',
+  count: '{{count}} recipes',
+  categories: {
+    milkyWay: 'Milky Way',
+    moon: 'Moon',
+    starTrails: 'Star trails',
+    nightScene: 'Night scenes',
+  },
+  pictures: {
+    milkyWay: 'Drawing of the Milky Way over desert rocks',
+    moon: 'Drawing of a full moon over mountains',
+    starTrails: 'Drawing of star trails circling above a forest',
+    nightScene: 'Drawing of a lit skyline at dusk',
+  },
+  iso: 'ISO',
+  isoValue: 'ISO {{iso}}',
+  aperture: 'Aperture',
+  shutter: 'Shutter',
+  whiteBalance: 'White balance',
+  kelvin: '{{value}}\u00a0K',
+  focalLength: 'Focal length',
+  exposureValue: 'Scene brightness',
+  ev: 'EV\u00a0{{value}}',
+  openInCalculator: 'Open in calculator',
+  focus: 'Focus',
+  notes: 'Notes',
+  terms: 'In the glossary',
+} as const;

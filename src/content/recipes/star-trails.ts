@@ -1,0 +1,96 @@
+import type { Recipe } from '@/types/recipe';
+
+export const STAR_TRAIL_RECIPES: Recipe[] = [
+  {
+    id: 'pole-circles',
+    category: 'starTrails',
+    title: 'Circles around the pole',
+    icon: 'bullseye',
+    iso: 1600,
+    aperture: 2.8,
+    shutterS: 30,
+    focalLengthMm: 16,
+    whiteBalanceK: 4000,
+    focus: 'Focus on a bright star, switch to manual and tape the ring.',
+    notes:
+      'Face due north, or due south in the southern hemisphere. The pole is as high as your latitude.\nTake 240 frames with a gap of 1 second at most, for arcs of about 30° around the pole. Stack them in lighten mode.\nTurn long-exposure noise reduction off, start on a full battery, and warm the lens against dew.',
+    termIds: ['celestial-pole', 'stacking', 'gap'],
+  },
+  {
+    id: 'single-exposure',
+    category: 'starTrails',
+    title: 'One-hour single exposure',
+    icon: 'timer-sand',
+    iso: 100,
+    aperture: 5.6,
+    shutterS: 3600,
+    focalLengthMm: 20,
+    whiteBalanceK: 4000,
+    focus: 'Focus on a star with the lens wide open, then close to f/5.6.',
+    notes:
+      'This needs a moonless night far from towns, or the sky washes out.\nTest with 1 minute at ISO 6400. If that looks right, so will an hour at ISO 100 in bulb mode.\nLeave long-exposure noise reduction on. It keeps the camera busy for a second hour, so the battery must last for both.',
+    termIds: ['bulb-mode', 'equivalent-exposure', 'dark-frame'],
+  },
+  {
+    id: 'moonlit-trails',
+    category: 'starTrails',
+    title: 'Trails over moonlit land',
+    icon: 'image-filter-hdr',
+    iso: 800,
+    aperture: 4,
+    shutterS: 60,
+    focalLengthMm: 20,
+    whiteBalanceK: 4200,
+    focus:
+      'Focus on a star. At f/4, land more than 4 m (13 ft) away is sharp too.',
+    notes:
+      'A quarter moon behind you lights the land and turns the sky deep blue.\nIt also hides the faintest stars, which leaves fewer, cleaner trails. Take 90 frames or more.\nShadows move and cancel out in the stack, so take the ground from the single best frame.',
+    termIds: ['quarter-moon', 'stacking', 'intervalometer'],
+  },
+  {
+    id: 'city-trails',
+    category: 'starTrails',
+    title: 'Trails above a city',
+    icon: 'city-variant-outline',
+    iso: 200,
+    aperture: 4,
+    shutterS: 10,
+    focalLengthMm: 16,
+    whiteBalanceK: 3400,
+    focus: 'Autofocus on a distant lit building, then switch to manual.',
+    notes:
+      'Short frames keep the glowing sky dark while the stars stay as bright. Shorten them further if the buildings burn out.\nAn hour takes about 330 frames, so bring a fast, empty card.\nChoose a dry, clear night and shade the lens from lamps. Paint out aircraft instead of deleting frames, which would leave gaps.',
+    termIds: ['light-pollution', 'stacking', 'clipping'],
+  },
+  {
+    id: 'equator-trails',
+    category: 'starTrails',
+    title: 'Fanning trails, east or west',
+    icon: 'arrow-split-vertical',
+    iso: 800,
+    aperture: 4,
+    shutterS: 120,
+    focalLengthMm: 14,
+    whiteBalanceK: 4000,
+    focus: 'Focus on a bright star near the middle of the frame.',
+    notes:
+      'Face due east or west. Trails run straight along the celestial equator and curve away from it on both sides.\nUse your widest lens, or the two curves will not show.\nStars move fastest here, so 30 frames already give streaks 15° long.',
+    termIds: ['celestial-equator', 'declination', 'intervalometer'],
+  },
+  {
+    id: 'telephoto-trails',
+    category: 'starTrails',
+    title: 'Colourful telephoto trails',
+    icon: 'telescope',
+    iso: 400,
+    aperture: 4,
+    shutterS: 60,
+    focalLengthMm: 135,
+    whiteBalanceK: 5000,
+    focus:
+      'Focus on a star, then turn the ring very slightly off. A softer trail keeps more of its colour.',
+    notes:
+      'At 135 mm, 20 frames draw trails a third as long as the frame is wide.\nAim at stars of mixed colours, such as Orion or Scorpius, rising behind a distant ridge. Keep the ISO low, because overexposed trails turn white.\nEvery tremor shows as a kink. Set the tripod low, out of the wind, and take the strap off.',
+    termIds: ['star-trails', 'field-of-view', 'white-balance'],
+  },
+];
