@@ -1,6 +1,6 @@
 import * as z from 'zod/mini';
 
-import type { CalculatorInputs } from '@/types/calculator';
+import type { CalculatorId, CalculatorInputs } from '@/types/calculator';
 
 import { calculatorInputsSchema } from './persistence/calculator-inputs-schema';
 import { createPersistedStore } from './persistence/create-persisted-store';
@@ -14,10 +14,22 @@ export const calculatorInputsStore = createPersistedStore<{
   initialData: { forms: [] },
 });
 
+export const findSavedInputs = (
+  calculatorId: CalculatorId,
+  { forms } = calculatorInputsStore.getData(),
+): CalculatorInputs | undefined =>
+  forms.find((form) => form.calculatorId === calculatorId);
+
 export const saveCalculatorInputs = (inputs: CalculatorInputs) =>
   calculatorInputsStore.mutateData(({ forms }) => ({
     forms: [
       ...forms.filter((form) => form.calculatorId !== inputs.calculatorId),
       inputs,
     ],
+  }));
+
+/** Makes every calculator follow the default camera profile. */
+export const clearProfileSelections = () =>
+  calculatorInputsStore.mutateData(({ forms }) => ({
+    forms: forms.map((form) => ({ ...form, profileId: undefined })),
   }));

@@ -1,3 +1,73 @@
-import { Page } from '@/components/Page';
+import { router, useLocalSearchParams } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { ScrollView } from 'react-native';
 
-export const ToolsScreen = () => <Page>{null}</Page>;
+import { openCalculator } from '@/actions/calculators';
+import { CALCULATORS, findCalculator } from '@/calculators';
+import { Page } from '@/components/Page';
+import { PageHeader } from '@/components/PageHeader';
+import { PAGE_CONTENT_CLASSES } from '@/components/PageScroll';
+import { SplitView } from '@/components/SplitView';
+import {
+  CalculatorList,
+  type CalculatorListProps,
+} from '@/components/tools/CalculatorList';
+import { useWindowLayout } from '@/hooks/useWindowLayout';
+
+import { AdBanner } from '../ads/AdBanner';
+import { NotFoundScreen } from '../root/NotFoundScreen';
+import { CalculatorPane } from './CalculatorPane';
+import { useCalculatorStores } from './useCalculatorStores';
+
+const ListPane = (listProps: CalculatorListProps) => {
+  const { t } = useTranslation();
+  // Reading ahead lets the first calculator open without a spinner.
+  useCalculatorStores();
+  return (
+    <>
+      <PageHeader title={t('calculators.title')} />
+      <ScrollView contentContainerClassName={PAGE_CONTENT_CLASSES}>
+        <CalculatorList {...listProps} />
+        <AdBanner />
+      </ScrollView>
+    </>
+  );
+};
+
+/** Shows the list, the calculator in the `calculatorId` parameter, or both. */
+export const ToolsScreen = () => {
+  const { calculatorId } = useLocalSearchParams<{ calculatorId?: string }>();
+  const { isWide, isShort } = useWindowLayout();
+  const calculator = findCalculator(calculatorId);
+  if (calculatorId && !calculator) return <NotFoundScreen />;
+
+  // A phone in landscape needs the width to keep the result beside the form.
+  if (isWide && !isShort) {
+    const selected = calculator ?? CALCULATORS[0];
+    return (
+      <Page>
+        <SplitView
+          list={
+            <ListPane
+              selectedId={selected.id}
+              onSelect={(id) => router.setParams({ calculatorId: id })}
+            />
+          }
+          detail={<CalculatorPane calculator={selected} />}
+        />
+      </Page>
+    );
+  }
+  return (
+    <Page>
+      {calculator ? (
+        <CalculatorPane
+          calculator={calculator}
+          onBack={() => router.dismissTo('/tools')}
+        />
+      ) : (
+        <ListPane onSelect={openCalculator} />
+      )}
+    </Page>
+  );
+};

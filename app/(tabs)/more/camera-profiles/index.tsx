@@ -1,0 +1,1 @@
+export { CameraProfilesScreen as default } from '@/screens/camera-profiles/CameraProfilesScreen';

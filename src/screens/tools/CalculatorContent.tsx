@@ -1,0 +1,75 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+
+import { deleteCalculations } from '@/actions/history';
+import {
+  type Calculator,
+  evaluateCalculator,
+  getFieldIds,
+} from '@/calculators/calculator';
+import { selectEntries } from '@/calculators/history';
+import { findSelectedProfile } from '@/calculators/inputs';
+import { readSensorSize } from '@/calculators/sensor-formats';
+import { CameraPicker } from '@/components/camera-profiles/CameraPicker';
+import { CalculatorFields } from '@/components/tools/CalculatorFields';
+import { CalculatorLayout } from '@/components/tools/CalculatorLayout';
+import { HistoryList } from '@/components/tools/HistoryList';
+import { Readout } from '@/components/tools/Readout';
+import { ResultDetails } from '@/components/tools/ResultDetails';
+import { historyStore } from '@/stores/history.store';
+
+import { useCalculatorForm } from './useCalculatorForm';
+
+interface CalculatorContentProps {
+  calculator: Calculator;
+}
+
+export const CalculatorContent = ({ calculator }: CalculatorContentProps) => {
+  const { t } = useTranslation();
+  const { inputs, context, ...form } = useCalculatorForm(calculator);
+  const entries = historyStore.useData((data) => data.entries);
+  const evaluation = evaluateCalculator(calculator, inputs);
+  const fieldIds = getFieldIds(calculator);
+
+  return (
+    <CalculatorLayout
+      readout={
+        <Readout
+          label={t(`calculators.results.${calculator.readoutId}`)}
+          value={evaluation.result?.readout}
+        />
+      }
+      details={
+        <ResultDetails calculator={calculator} evaluation={evaluation} />
+      }
+    >
+      {fieldIds.includes('sensorWmm') && (
+        <CameraPicker
+          profiles={context.profiles}
+          selectedProfile={findSelectedProfile(inputs, context.profiles)}
+          sensor={readSensorSize(inputs.texts)}
+          onSelectProfile={form.selectProfile}
+          onSelectSensor={form.selectSensor}
+          onAddProfile={() =>
+            router.navigate(`/tools/new-camera?calculatorId=${calculator.id}`)
+          }
+        />
+      )}
+      <CalculatorFields
+        fieldIds={fieldIds}
+        inputs={inputs}
+        errors={evaluation.errors}
+        cocMode={context.cocMode}
+        onChange={form.editTexts}
+        onFinishEditing={form.finishEditing}
+      />
+      <HistoryList
+        calculator={calculator}
+        entries={selectEntries(entries, calculator)}
+        units={context.units}
+        onRestore={form.restoreEntry}
+        onDelete={deleteCalculations}
+      />
+    </CalculatorLayout>
+  );
+};
