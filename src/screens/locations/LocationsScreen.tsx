@@ -1,3 +1,92 @@
-import { Page } from '@/components/Page';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
-export const LocationsScreen = () => <Page>{null}</Page>;
+import { navigateBack, openNewPlace } from '@/actions/navigation';
+import { AppText } from '@/components/AppText';
+import { Button } from '@/components/Button';
+import { EmptyState } from '@/components/EmptyState';
+import { IconButton } from '@/components/IconButton';
+import { Page } from '@/components/Page';
+import { PageHeader } from '@/components/PageHeader';
+import { SearchField } from '@/components/SearchField';
+import { SectionHeader } from '@/components/SectionHeader';
+import { placesStore } from '@/stores/places.store';
+
+import { GpsDeniedBanner } from '../shared/GpsDeniedBanner';
+import { CurrentPositionRow } from './CurrentPositionRow';
+import { PlaceList } from './PlaceList';
+
+export const LocationsScreen = () => {
+  const { t } = useTranslation();
+  const [query, setQuery] = useState('');
+  const placeCount = placesStore.useData(({ places }) => places.length);
+  const hasPlaces = placeCount > 0;
+  const isSearching = hasPlaces && query.trim() !== '';
+
+  const header = (
+    <View className="gap-2.5">
+      <CurrentPositionRow />
+      <GpsDeniedBanner />
+      {hasPlaces && (
+        <SectionHeader
+          title={t('locations.list.title')}
+          accessory={<AppText color="muted">{placeCount}</AppText>}
+        />
+      )}
+    </View>
+  );
+  const emptyState = hasPlaces ? (
+    <EmptyState
+      icon="map-search-outline"
+      title={t('locations.list.noMatchTitle')}
+      message={t('locations.list.noMatchMessage')}
+    />
+  ) : (
+    <EmptyState
+      icon="map-marker-star-outline"
+      title={t('locations.list.emptyTitle')}
+      message={t('locations.list.emptyMessage')}
+    >
+      <Button
+        icon="map-marker-plus-outline"
+        label={t('common.noLocation.add')}
+        onPress={openNewPlace}
+      />
+    </EmptyState>
+  );
+
+  return (
+    <Page>
+      <View className="w-full max-w-[720px] flex-1 self-center">
+        <PageHeader title={t('locations.title')} onBack={navigateBack} />
+        {hasPlaces && (
+          <View className="px-4 pb-2.5">
+            <SearchField
+              label={t('locations.list.search')}
+              value={query}
+              onChangeText={setQuery}
+            />
+          </View>
+        )}
+        <PlaceList
+          query={query}
+          header={isSearching ? null : header}
+          // Lets the last row scroll clear of the add button.
+          footer={<View className="h-14" />}
+          emptyState={emptyState}
+        />
+        {hasPlaces && (
+          <View className="absolute bottom-4 right-4">
+            <IconButton
+              variant="primary"
+              icon="plus"
+              label={t('common.noLocation.add')}
+              onPress={openNewPlace}
+            />
+          </View>
+        )}
+      </View>
+    </Page>
+  );
+};

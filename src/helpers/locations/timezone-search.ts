@@ -1,0 +1,71 @@
+import { i18n } from '@/i18n';
+
+import { formatUtcOffset, joinFacts } from '../format';
+import { normalizeSearchText } from '../search';
+import { getUtcOffsetMinutes, listTimezones } from '../timezone';
+import { filterByWords, type Searchable } from './word-search';
+
+export interface TimezoneEntry extends Searchable {
+  timezone: string;
+}
+
+/** Leaves out legacy aliases such as "EST5EDT" and "US/Pacific". */
+const LISTED_TIMEZONE =
+  /^(Africa|America|Antarctica|Arctic|Asia|Atlantic|Australia|Europe|Indian|Pacific)\/|^Etc\/GMT([+-][1-9]\d?)?$/;
+
+/** "UTC−6", "gmt -06:00" or "+5:45". */
+const OFFSET_QUERY = /^(?:utc|gmt)? ?([+−-]) ?(\d\d?)(?::?(\d\d))?$/i;
+
+/** The sign in such a name is inverted ("Etc/GMT+3" is UTC−3), so it is never shown. */
+const isFixedOffset = (timezone: string): boolean =>
+  timezone.startsWith('Etc/');
+
+/** "America/New York" */
+const formatTimezoneName = (timezone: string): string =>
+  isFixedOffset(timezone)
+    ? i18n.t('locations.timezone.fixedOffset')
+    : timezone.replace(/_/g, ' ');
+
+/** "UTC−4 · America/New York" */
+export const formatTimezone = (timezone: string, nowMs: number): string =>
+  joinFacts(formatUtcOffset(nowMs, timezone), formatTimezoneName(timezone));
+
+export const splitTimezoneName = (timezone: string) => {
+  const parts = formatTimezoneName(timezone).split('/');
+  return { city: parts.pop() ?? timezone, region: parts.pop() };
+};
+
+/** Lists `selectedTimezone`, then the rest of its region, then the others. */
+export const createTimezoneEntries = (
+  selectedTimezone: string | null,
+): TimezoneEntry[] => {
+  const selectedRegion = selectedTimezone?.split('/')[0];
+  const timezones = listTimezones().filter((name) =>
+    LISTED_TIMEZONE.test(name),
+  );
+  const orderedTimezones = new Set([
+    ...(selectedTimezone ? [selectedTimezone] : []),
+    ...timezones.filter((name) => name.split('/')[0] === selectedRegion),
+    ...timezones,
+  ]);
+  return Array.from(orderedTimezones, (timezone) => ({
+    timezone,
+    searchText: normalizeSearchText(formatTimezoneName(timezone)),
+  }));
+};
+
+/** Only a query for an offset reads the rules of every zone, which is slow once. */
+export const filterTimezoneEntries = (
+  entries: TimezoneEntry[],
+  query: string,
+  nowMs: number,
+): TimezoneEntry[] => {
+  const [, sign, hours, minutes = 0] = OFFSET_QUERY.exec(query.trim()) ?? [];
+  if (!sign) return filterByWords(entries, query);
+
+  const offsetMinutes =
+    (sign === '+' ? 1 : -1) * (Number(hours) * 60 + Number(minutes));
+  return entries.filter(
+    ({ timezone }) => getUtcOffsetMinutes(nowMs, timezone) === offsetMinutes,
+  );
+};

@@ -1,0 +1,136 @@
+import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, Platform, type TextInput } from 'react-native';
+
+import { navigateBack } from '@/actions/navigation';
+import { Button } from '@/components/Button';
+import { ConfirmSheet } from '@/components/ConfirmSheet';
+import { TimezoneList } from '@/components/locations/TimezoneList';
+import { Page } from '@/components/Page';
+import { PageHeader } from '@/components/PageHeader';
+import { Sheet } from '@/components/Sheet';
+import { TextField } from '@/components/TextField';
+import { useNowMs } from '@/hooks/useNowMs';
+import { usePreferences } from '@/hooks/usePreferences';
+import type { Place } from '@/types/location';
+
+import { CoordinatesSection } from './CoordinatesSection';
+import { MapLayout } from './MapLayout';
+import { TimezoneField } from './TimezoneField';
+import { usePlaceForm } from './usePlaceForm';
+
+/** The iOS number pads have no minus, and an elevation can be negative. */
+const SIGNED_KEYBOARD_TYPE =
+  Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric';
+
+interface PlaceFormProps {
+  /** Null adds a new place. */
+  place: Place | null;
+}
+
+export const PlaceForm = ({ place }: PlaceFormProps) => {
+  const { t } = useTranslation();
+  const nowMs = useNowMs();
+  const { units, clockFormat } = usePreferences();
+  const form = usePlaceForm(place);
+  const { name, coordinates, elevation, observer, timezoneState } = form;
+  const [isSubmitted, setIsSubmitted] = useState(false);
+  const [isTimezoneSheetOpen, setIsTimezoneSheetOpen] = useState(false);
+  const coordinatesRef = useRef<TextInput>(null);
+  const nameRef = useRef<TextInput>(null);
+  const elevationRef = useRef<TextInput>(null);
+
+  const openTimezoneSheet = () => {
+    Keyboard.dismiss();
+    setIsTimezoneSheetOpen(true);
+  };
+  const selectTimezone = (timezone: string) => {
+    form.chooseTimezone(timezone);
+    setIsTimezoneSheetOpen(false);
+  };
+  const submitForm = () => {
+    setIsSubmitted(true);
+    if (!coordinates.result.ok) coordinatesRef.current?.focus();
+    else if (!name.result.ok) nameRef.current?.focus();
+    else if (!elevation.result.ok) elevationRef.current?.focus();
+    else form.saveAndExit({ onMissingTimezone: openTimezoneSheet });
+  };
+
+  return (
+    <Page>
+      <PageHeader
+        title={t(place ? 'locations.form.editTitle' : 'common.noLocation.add')}
+        onBack={navigateBack}
+      >
+        <Button
+          label={t('common.save')}
+          isBusy={form.isSaving}
+          isDisabled={form.isClosing}
+          onPress={submitForm}
+          className="my-2 mr-2.5 min-w-20"
+        />
+      </PageHeader>
+      <MapLayout marker={observer} onPick={form.pickCoordinates}>
+        <CoordinatesSection
+          field={coordinates}
+          accuracyM={form.accuracyM}
+          gpsRequest={form.gpsRequest}
+          isSubmitted={isSubmitted}
+          inputRef={coordinatesRef}
+        />
+        <TextField
+          ref={nameRef}
+          label={t('locations.form.name')}
+          placeholder={form.defaultName}
+          value={name.text}
+          error={name.result.ok ? undefined : name.result.error}
+          autoCapitalize="words"
+          enterKeyHint="done"
+          onChangeText={name.setText}
+        />
+        <TextField
+          ref={elevationRef}
+          label={t('locations.form.elevation')}
+          placeholder={t('locations.form.optional')}
+          unit={t(`format.lengthUnits.${units === 'metric' ? 'm' : 'ft'}`)}
+          value={elevation.text}
+          error={
+            isSubmitted && !elevation.result.ok
+              ? elevation.result.error
+              : undefined
+          }
+          keyboardType={SIGNED_KEYBOARD_TYPE}
+          enterKeyHint="done"
+          onChangeText={elevation.setText}
+        />
+        {observer && (
+          <TimezoneField state={timezoneState} onPress={openTimezoneSheet} />
+        )}
+        {place && (
+          <Button
+            variant="destructive"
+            icon="trash-can-outline"
+            label={t('locations.form.delete')}
+            isDisabled={form.isClosing}
+            onPress={form.deleteAndExit}
+            className="mt-2"
+          />
+        )}
+      </MapLayout>
+      <Sheet
+        isOpen={isTimezoneSheetOpen}
+        isScrollable={false}
+        title={t('locations.timezone.label')}
+        onClose={() => setIsTimezoneSheetOpen(false)}
+      >
+        <TimezoneList
+          selectedTimezone={timezoneState.timezone}
+          nowMs={nowMs}
+          clockFormat={clockFormat}
+          onSelect={selectTimezone}
+        />
+      </Sheet>
+      <ConfirmSheet {...form.discardSheetProps} />
+    </Page>
+  );
+};
