@@ -18,10 +18,7 @@ const LIST = { path: '/locations', places };
 const NEW_PLACE = { path: '/locations/new', places };
 const EDIT_PLACE = { path: `/locations/${BALANCED_ROCK.id}`, places };
 
-const updatePosition = async (page: Page) => {
-  await pressButton(page, 'Update position');
-  await page.getByText(/Within/).waitFor();
-};
+const waitForFix = (page: Page) => page.getByText(/Within/).waitFor();
 
 const waitForTimezone = (page: Page) => page.getByText(/there now/).waitFor();
 
@@ -32,7 +29,7 @@ export const scenes: Scene[] = [
   {
     name: 'locations',
     ...LIST,
-    prepare: updatePosition,
+    prepare: waitForFix,
     variants: ALL_VARIANTS,
   },
   {
@@ -60,7 +57,7 @@ export const scenes: Scene[] = [
     name: 'locations-gps-approximate',
     ...LIST,
     scenario: { gpsAccuracyM: 1500 },
-    prepare: updatePosition,
+    prepare: waitForFix,
   },
   {
     name: 'locations-search',

@@ -20,20 +20,29 @@ const OFFSET_QUERY = /^(?:utc|gmt)? ?([+−-]) ?(\d\d?)(?::?(\d\d))?$/i;
 const isFixedOffset = (timezone: string): boolean =>
   timezone.startsWith('Etc/');
 
-/** "America/New York" */
 const formatTimezoneName = (timezone: string): string =>
   isFixedOffset(timezone)
     ? i18n.t('locations.timezone.fixedOffset')
     : timezone.replace(/_/g, ' ');
 
-/** "UTC−4 · America/New York" */
-export const formatTimezone = (timezone: string, nowMs: number): string =>
-  joinFacts(formatUtcOffset(nowMs, timezone), formatTimezoneName(timezone));
-
 export const splitTimezoneName = (timezone: string) => {
   const parts = formatTimezoneName(timezone).split('/');
   return { city: parts.pop() ?? timezone, region: parts.pop() };
 };
+
+/**
+ * "UTC+0 · same time as Abidjan". The city can be far away, because the
+ * boundary data merges zones whose rules have been equal since 1970.
+ */
+export const formatTimezone = (timezone: string, nowMs: number): string =>
+  joinFacts(
+    formatUtcOffset(nowMs, timezone),
+    isFixedOffset(timezone)
+      ? i18n.t('locations.timezone.allYear')
+      : i18n.t('locations.timezone.sameAs', {
+          city: splitTimezoneName(timezone).city,
+        }),
+  );
 
 /** Lists `selectedTimezone`, then the rest of its region, then the others. */
 export const createTimezoneEntries = (

@@ -18,7 +18,8 @@ import { GPS_PLACE_ID, locationStore } from '@/stores/location.store';
 import { useCloseLocations } from './useCloseLocations';
 import { useSelectedPlaceId } from './useSelectedPlaceId';
 
-const useGpsDescription = (): string => {
+/** Each state of a request has two lines, so that the rows below stay still. */
+const useGpsStatusLines = (): string[] => {
   const { t } = useTranslation();
   const permission = useGpsStore((gps) => gps.permission) ?? 'undetermined';
   const status = useGpsStore((gps) => gps.status);
@@ -26,10 +27,11 @@ const useGpsDescription = (): string => {
   const nowMs = useNowMs();
   const { units } = usePreferences();
 
-  if (permission !== 'granted') return t(`locations.gps.${permission}`);
-  if (status === 'locating') return t('common.gps.waitingTitle');
-  if (status === 'failed') return t('common.gps.failedTitle');
-  if (!lastGps) return t('locations.gps.undetermined');
+  if (permission !== 'granted') return [t(`locations.gps.${permission}`)];
+  if (status === 'failed')
+    return [t('common.gps.failedTitle'), t('locations.gps.failedHint')];
+  if (status !== 'located' || !lastGps)
+    return [t('common.gps.waitingTitle'), t('locations.gps.waitingHint')];
 
   const ageMs = nowMs - Date.parse(lastGps.at);
   const facts = joinFacts(
@@ -37,7 +39,7 @@ const useGpsDescription = (): string => {
     ageMs >= MINUTE_MS &&
       t('locations.gps.age', { age: formatDuration(ageMs) }),
   );
-  return `${formatCoordinates(lastGps)}\n${facts}`.trim();
+  return [formatCoordinates(lastGps), facts];
 };
 
 const RefreshControl = () => {
@@ -62,7 +64,7 @@ export const CurrentPositionRow = () => {
   const { t } = useTranslation();
   const services = useServices();
   const closeLocations = useCloseLocations();
-  const description = useGpsDescription();
+  const statusLines = useGpsStatusLines();
   const isActive = useSelectedPlaceId() === GPS_PLACE_ID;
   const isGranted = useGpsStore(({ permission }) => permission === 'granted');
 
@@ -73,7 +75,7 @@ export const CurrentPositionRow = () => {
   return (
     <ListRow
       title={t('common.currentPosition')}
-      subtitle={description}
+      subtitle={statusLines.join('\n')}
       icon={isActive ? 'check-circle' : 'crosshairs-gps'}
       isSelected={isActive}
       onPress={selectCurrentPosition}

@@ -1,7 +1,8 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { locateDevice } from '@/actions/gps';
 import { navigateBack, openNewPlace } from '@/actions/navigation';
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
@@ -11,13 +12,26 @@ import { Page } from '@/components/Page';
 import { PageHeader } from '@/components/PageHeader';
 import { SearchField } from '@/components/SearchField';
 import { SectionHeader } from '@/components/SectionHeader';
+import { useServices } from '@/services';
+import { useGpsStore } from '@/stores/gps.store';
 import { placesStore } from '@/stores/places.store';
 
 import { GpsDeniedBanner } from '../shared/GpsDeniedBanner';
 import { CurrentPositionRow } from './CurrentPositionRow';
 import { PlaceList } from './PlaceList';
 
+/** The position and the distances need a new fix even while a place is active. */
+const useFixOnMount = (): void => {
+  const services = useServices();
+  const isGranted = useGpsStore(({ permission }) => permission === 'granted');
+  useEffect(() => {
+    if (isGranted && useGpsStore.getState().status !== 'locating')
+      void locateDevice(services);
+  }, [isGranted, services]);
+};
+
 export const LocationsScreen = () => {
+  useFixOnMount();
   const { t } = useTranslation();
   const [query, setQuery] = useState('');
   const placeCount = placesStore.useData(({ places }) => places.length);
@@ -37,11 +51,14 @@ export const LocationsScreen = () => {
     </View>
   );
   const emptyState = hasPlaces ? (
-    <EmptyState
-      icon="map-search-outline"
-      title={t('locations.list.noMatchTitle')}
-      message={t('locations.list.noMatchMessage')}
-    />
+    // The wrapper keeps the message at the top, above the keyboard.
+    <View>
+      <EmptyState
+        icon="map-search-outline"
+        title={t('locations.list.noMatchTitle')}
+        message={t('locations.list.noMatchMessage')}
+      />
+    </View>
   ) : (
     <EmptyState
       icon="map-marker-star-outline"
@@ -58,7 +75,7 @@ export const LocationsScreen = () => {
 
   return (
     <Page>
-      <View className="w-full max-w-[720px] flex-1 self-center">
+      <View className="flex-1">
         <PageHeader title={t('locations.title')} onBack={navigateBack} />
         {hasPlaces && (
           <View className="px-4 pb-2.5">

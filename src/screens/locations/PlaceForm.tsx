@@ -5,6 +5,7 @@ import { Keyboard, Platform, type TextInput } from 'react-native';
 import { navigateBack } from '@/actions/navigation';
 import { Button } from '@/components/Button';
 import { ConfirmSheet } from '@/components/ConfirmSheet';
+import { IconButton } from '@/components/IconButton';
 import { TimezoneList } from '@/components/locations/TimezoneList';
 import { Page } from '@/components/Page';
 import { PageHeader } from '@/components/PageHeader';
@@ -62,12 +63,20 @@ export const PlaceForm = ({ place }: PlaceFormProps) => {
         title={t(place ? 'locations.form.editTitle' : 'common.noLocation.add')}
         onBack={navigateBack}
       >
+        {place && (
+          <IconButton
+            icon="trash-can-outline"
+            label={t('locations.form.delete')}
+            isDisabled={form.isClosing}
+            onPress={form.deleteAndExit}
+          />
+        )}
         <Button
           label={t('common.save')}
           isBusy={form.isSaving}
           isDisabled={form.isClosing}
           onPress={submitForm}
-          className="my-2 mr-2.5 min-w-20"
+          className="mx-2.5 my-2 min-w-20"
         />
       </PageHeader>
       <MapLayout marker={observer} onPick={form.pickCoordinates}>
@@ -106,21 +115,11 @@ export const PlaceForm = ({ place }: PlaceFormProps) => {
         {observer && (
           <TimezoneField state={timezoneState} onPress={openTimezoneSheet} />
         )}
-        {place && (
-          <Button
-            variant="destructive"
-            icon="trash-can-outline"
-            label={t('locations.form.delete')}
-            isDisabled={form.isClosing}
-            onPress={form.deleteAndExit}
-            className="mt-2"
-          />
-        )}
       </MapLayout>
       <Sheet
         isOpen={isTimezoneSheetOpen}
         isScrollable={false}
-        title={t('locations.timezone.label')}
+        title={t('locations.timezone.choose')}
         onClose={() => setIsTimezoneSheetOpen(false)}
       >
         <TimezoneList

@@ -59,7 +59,7 @@ const OnlineMap = ({ height = DEFAULT_HEIGHT, ...mapProps }: MapFieldProps) => {
         {isRedMode && (
           <View
             testID="map-red-overlay"
-            className="absolute inset-0 bg-raised opacity-50"
+            className="absolute inset-0 bg-raised opacity-30"
           />
         )}
         {status === 'loaded' && !mapProps.marker && (
@@ -76,14 +76,18 @@ const OnlineMap = ({ height = DEFAULT_HEIGHT, ...mapProps }: MapFieldProps) => {
   );
 };
 
+export const useIsMapAvailable = (): boolean => {
+  const { isOnline, mapPicker } = useServices();
+  return useObservable(isOnline) && mapPicker.hasApiKey();
+};
+
 /** A map that picks coordinates, or a note that says why there is none. */
 export const MapField = (props: MapFieldProps) => {
   const { t } = useTranslation();
-  const services = useServices();
-  const isOnline = useObservable(services.isOnline);
+  const isOnline = useObservable(useServices().isOnline);
+  const isMapAvailable = useIsMapAvailable();
 
-  if (isOnline && services.mapPicker.hasApiKey())
-    return <OnlineMap {...props} />;
+  if (isMapAvailable) return <OnlineMap {...props} />;
   return (
     <Banner
       icon={isOnline ? 'map-outline' : 'cloud-off-outline'}
