@@ -70,7 +70,7 @@ export const EXPOSURE_ENTRIES = {
     term: 'Filter factor',
     aliases: ['ND number', 'optical density'],
     definition:
-      'How many times longer an exposure must be with a filter on. ND8 is 3 stops, ND64 is 6 and ND1000 is 10. Some makers print the optical density instead, at 0.3 for each stop.',
+      'How many times longer an exposure must be with a filter on. ND8 is 3 stops, ND64 is 6 and ND1000 is 10. Some makers print the optical density instead, at 0.3 for each stop, so ND 3.0 is 10 stops.',
     related: ['nd-filter', 'stop'],
   },
   histogram: {
@@ -85,6 +85,13 @@ export const EXPOSURE_ENTRIES = {
     definition:
       'How much the camera brightens the light that it has collected. Doubling the ISO makes the picture one stop brighter but gathers no extra light, and it leaves less room for highlights.',
     related: ['exposure', 'noise', 'dynamic-range'],
+  },
+  'light-meter': {
+    term: 'Light meter',
+    aliases: ['metering'],
+    definition:
+      'The part of a camera that measures a scene and suggests settings to make it mid-grey. It is easily fooled at night, so set the exposure by hand.',
+    related: ['histogram', 'exposure-value'],
   },
   'looney-11-rule': {
     term: 'Looney 11 rule',
@@ -126,7 +133,7 @@ export const EXPOSURE_ENTRIES = {
   },
   'shutter-speed': {
     term: 'Shutter speed',
-    aliases: ['exposure time'],
+    aliases: ['exposure time', 'exposure per frame'],
     definition:
       'How long the sensor collects light, in seconds or fractions of a second. Doubling the time adds one stop and doubles the blur of anything that moves.',
     related: ['exposure', 'bulb-mode', 'npf-rule'],

@@ -64,7 +64,18 @@ export const NIGHT_SKY_ENTRIES = {
   },
   'meteor-shower': {
     term: 'Meteor shower',
-    aliases: ['shooting star'],
+    aliases: [
+      'shooting star',
+      'Quadrantids',
+      'Lyrids',
+      'Eta Aquariids',
+      'Delta Aquariids',
+      'Perseids',
+      'Orionids',
+      'Leonids',
+      'Geminids',
+      'Ursids',
+    ],
     definition:
       'A yearly rise in the number of meteors as the Earth crosses the dust left by a comet or an asteroid. The Perseids in August and the Geminids in December are among the richest.',
     related: ['radiant', 'zenithal-hourly-rate', 'solar-longitude'],
@@ -85,13 +96,14 @@ export const NIGHT_SKY_ENTRIES = {
   },
   'milky-way-season': {
     term: 'Milky Way season',
+    aliases: ['core season'],
     definition:
       'The months in which the core is up while the sky is dark: roughly February to October, and fewer in the far north. Around December the sun is in front of it.',
     related: ['galactic-core', 'dark-sky'],
   },
   'moon-interference': {
     term: 'Moon interference',
-    aliases: ['moonlight'],
+    aliases: ['moonlight', 'moon-free'],
     definition:
       'The share of a night’s darkness in which the moon is up and at least 10% lit, and so washes out the Milky Way.',
     related: ['illumination', 'milky-way-score'],
@@ -105,7 +117,7 @@ export const NIGHT_SKY_ENTRIES = {
   },
   'peak-altitude': {
     term: 'Peak altitude',
-    aliases: ['core peak'],
+    aliases: ['core peak', 'core height'],
     definition:
       'The greatest height that the core reaches while the sky is dark. The higher it is, the less haze and city glow you shoot through.',
     related: ['altitude', 'transit', 'milky-way-score'],
@@ -144,7 +156,7 @@ export const NIGHT_SKY_ENTRIES = {
   },
   'visibility-window': {
     term: 'Visibility window',
-    aliases: ['core visible', 'Milky Way window'],
+    aliases: ['core visible', 'Milky Way window', 'core time'],
     definition:
       'The time in which the core can be photographed. It is more than 5° high, the sun is more than 18° below the horizon, and the moon is down or less than 10% lit.',
     related: ['galactic-core', 'dark-sky', 'moon-interference'],

@@ -45,6 +45,12 @@ export const OPTICS_ENTRIES = {
       'The focal length that would give the same view on a full-frame camera: the real focal length times the crop factor. A 16 mm lens on APS-C frames like a 24 mm.',
     related: ['crop-factor', 'focal-length', 'full-frame'],
   },
+  'fast-lens': {
+    term: 'Fast lens',
+    definition:
+      'A lens that opens to f/2.8 or wider. It gathers enough light for a faster shutter speed, which keeps stars sharp.',
+    related: ['aperture', 'coma'],
+  },
   'field-of-view': {
     term: 'Field of view',
     aliases: ['FOV', 'angle of view'],
@@ -78,12 +84,25 @@ export const OPTICS_ENTRIES = {
       'The closest focus distance at which the far background still looks acceptably sharp. Focus there and the sharp zone runs from half that distance to infinity. Stars are crisper if you focus on them instead.',
     related: ['depth-of-field', 'infinity-focus', 'circle-of-confusion'],
   },
+  'image-stabilisation': {
+    term: 'Image stabilisation',
+    aliases: ['image stabilization', 'IBIS'],
+    definition:
+      'A moving lens element or sensor that cancels the shake of your hands. On a tripod it can drift and blur a long exposure, so switch it off.',
+    related: ['shutter-speed', 'electronic-shutter'],
+  },
   'infinity-focus': {
     term: 'Infinity focus',
     aliases: ['∞'],
     definition:
       'The focus position for very distant things such as stars. The ∞ mark on a lens is rarely exact, so magnify a bright star on the screen and turn the ring until it is smallest.',
     related: ['live-view', 'hyperfocal-distance'],
+  },
+  'kit-lens': {
+    term: 'Kit lens',
+    definition:
+      'The basic zoom sold with a camera, often 18–55 mm. Its aperture is widest, usually f/3.5, at its shortest focal length.',
+    related: ['fast-lens', 'focal-length'],
   },
   'lens-frame': {
     term: 'Lens frame',

@@ -47,6 +47,13 @@ export const POSITION_ENTRIES = {
       'The latitude and longitude of a place, in that order. Decimal degrees (48.5) and degrees, minutes and seconds (48°30′00″) say the same thing.',
     related: ['latitude', 'longitude', 'grid-reference'],
   },
+  dial: {
+    term: 'Dial',
+    aliases: ['compass dial'],
+    definition:
+      'The whole sky drawn as a flat disc. The rim is the horizon, the centre is straight overhead, and the angle around it is the azimuth.',
+    related: ['azimuth', 'altitude', 'sky-map'],
+  },
   'earth-curvature': {
     term: 'Earth’s curvature',
     definition:
@@ -124,6 +131,19 @@ export const POSITION_ENTRIES = {
     definition:
       'The bending of light by the air, which lifts everything near the horizon. It raises a setting sun by a little more than its own width, and a distant summit slightly. Unusual weather changes the amount.',
     related: ['altitude', 'earth-curvature'],
+  },
+  'side-step': {
+    term: 'Side step',
+    definition:
+      'How far to move the camera left or right to put the sun, moon or core exactly over a landmark. At 1 km (0.6 mi) from the landmark, 9 m (30 ft) shifts it by one width of the moon.',
+    related: ['alignment', 'landmark', 'tolerance'],
+  },
+  'sky-map': {
+    term: 'Sky map',
+    aliases: ['crosshair'],
+    definition:
+      'A drawing of the sky for any place and time, which needs no camera. The crosshair in the middle marks the direction and altitude that you are looking at.',
+    related: ['augmented-view', 'lens-frame', 'dial'],
   },
   'time-zone': {
     term: 'Time zone',

@@ -47,6 +47,7 @@ export const SUN_AND_MOON_ENTRIES = {
   },
   'full-moon': {
     term: 'Full moon',
+    aliases: ['near-full moon'],
     definition:
       'The phase in which the moon is opposite the sun and fully lit. It rises around sunset and stays up all night.',
     related: ['moon-phase', 'lunar-eclipse', 'looney-11-rule'],
@@ -124,6 +125,13 @@ export const SUN_AND_MOON_ENTRIES = {
     definition:
       'The moon passing in front of the sun and covering part of it (partial), all but a ring (annular) or all of it (total). Eyes and lenses need a certified solar filter whenever any of the sun shows. An ND filter is not safe.',
     related: ['totality', 'new-moon'],
+  },
+  'solar-filter': {
+    term: 'Solar filter',
+    aliases: ['eclipse glasses'],
+    definition:
+      'A filter for the front of a lens that blocks nearly all of the sun’s light, including the infrared that an ND filter lets through. For your eyes, use eclipse glasses marked ISO 12312-2.',
+    related: ['solar-eclipse', 'nd-filter'],
   },
   'solar-noon': {
     term: 'Solar noon',

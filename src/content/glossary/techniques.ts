@@ -13,6 +13,13 @@ export const TECHNIQUE_ENTRIES = {
       'The way that eyes grow more sensitive over 20 to 30 minutes in the dark. Bright white light undoes it in seconds. Dim red light does far less harm, which is why Duskarc has a red mode.',
     related: ['light-pollution', 'histogram'],
   },
+  'electronic-shutter': {
+    term: 'Electronic shutter',
+    aliases: ['silent shutter'],
+    definition:
+      'Starting and ending an exposure on the sensor itself, with no moving parts. It avoids the slight shake of a mechanical shutter, which shows with long lenses.',
+    related: ['shutter-speed', 'image-stabilisation'],
+  },
   'focus-stacking': {
     term: 'Focus stacking',
     definition:
@@ -24,6 +31,12 @@ export const TECHNIQUE_ENTRIES = {
     definition:
       'The land, water or buildings in front of the sky. On a moonless night it needs two or three stops more exposure than the stars.',
     related: ['blending', 'focus-stacking', 'landmark'],
+  },
+  frame: {
+    term: 'Frame',
+    definition:
+      'One photo, usually out of a series for a stack, panorama or time-lapse. The word also means the rectangle that the camera sees.',
+    related: ['stacking', 'time-lapse', 'field-of-view'],
   },
   'frame-rate': {
     term: 'Frame rate',
@@ -88,9 +101,9 @@ export const TECHNIQUE_ENTRIES = {
   },
   'time-lapse': {
     term: 'Time-lapse',
-    aliases: ['timelapse'],
+    aliases: ['playback speed'],
     definition:
-      'A film made from photos taken at regular intervals, which speeds up slow change. A 10-second clip at 24 frames a second takes 240 photos.',
+      'A film made from photos taken at regular intervals, which speeds up slow change. A 10-second clip at 24 frames a second takes 240 photos. Shot 5 seconds apart, they play back 120 times faster than life.',
     related: ['interval', 'frame-rate', 'intervalometer'],
   },
 } as const;
