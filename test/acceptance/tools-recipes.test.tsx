@@ -15,6 +15,11 @@ const GLOSSARY_PATH = '/more/glossary';
 const getRecipeTitles = () =>
   screen.getAllByHintText(/^ISO/).map((row) => row.props.accessibilityLabel);
 
+const getExposureTexts = () =>
+  ['ISO', 'Aperture', 'Shutter speed'].map(
+    (label) => screen.getByLabelText(label).props.value,
+  );
+
 const getHeading = (name) => screen.getByRole('heading', { name });
 
 const pressLink = (name) => pressElement(screen.getByRole('link', { name }));
@@ -29,16 +34,38 @@ describe('acceptance check 9: recipes', () => {
 
     expect(getRecipeTitles()).toEqual([
       'Core under a dark sky',
-      'Pinpoint stars with a fast lens',
+      'Pinpoint stars',
       'Kit lens on a crop sensor',
-      'Panorama of the whole arch',
+      'Panorama of the arch',
       'Stacked sky for low noise',
       'Tracked sky',
       'Core close-up at 50 mm',
-      'Core through light pollution',
+      'Core near a town',
       'Core with a lit foreground',
       'Core over moonlit land',
     ]);
+  });
+
+  it('prefills ISO, aperture and shutter with "Open in calculator"', async () => {
+    await renderApp({ path: RECIPES_PATH });
+    await pressButton('Milky Way');
+    await pressButton('Pinpoint stars');
+
+    await pressButton('Open in calculator');
+
+    expect(getExposureTexts()).toEqual(['5000', 'f/1.8', '10']);
+  });
+
+  it('replaces the values of a calculator that is already open', async () => {
+    await renderApp({ path: '/tools/exposure' });
+    await fillField('ISO', '640');
+    await pressTab('More');
+    await pressButton('Recipes');
+    await pressButton('Full moon, high in the sky');
+
+    await pressButton('Open in calculator');
+
+    expect(getExposureTexts()).toEqual(['100', 'f/8', '1/250']);
   });
 });
 

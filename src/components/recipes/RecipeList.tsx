@@ -44,7 +44,7 @@ export const RecipeList = ({
             icon={item.icon}
             title={item.title}
             subtitle={joinFacts(
-              t('recipes.isoValue', { iso: item.iso }),
+              t('calculators.iso', { iso: item.iso }),
               formatAperture(item.aperture),
               formatShutter(item.shutterS),
             )}

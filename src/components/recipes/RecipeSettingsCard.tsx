@@ -28,10 +28,7 @@ export const RecipeSettingsCard = ({ recipe }: RecipeSettingsCardProps) => {
 
   return (
     <View className="overflow-hidden rounded-xl border border-outline bg-dark">
-      <CategoryPicture
-        category={recipe.category}
-        height={isShort ? 112 : 190}
-      />
+      <CategoryPicture category={recipe.category} height={isShort ? 84 : 190} />
       <View className="absolute left-2.5 top-2.5">
         <Badge
           isTranslucent

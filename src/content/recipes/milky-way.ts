@@ -20,7 +20,7 @@ export const MILKY_WAY_RECIPES: Recipe[] = [
   {
     id: 'pinpoint-stars',
     category: 'milkyWay',
-    title: 'Pinpoint stars with a fast lens',
+    title: 'Pinpoint stars',
     icon: 'star-four-points',
     iso: 5000,
     aperture: 1.8,
@@ -52,7 +52,7 @@ export const MILKY_WAY_RECIPES: Recipe[] = [
   {
     id: 'arch-panorama',
     category: 'milkyWay',
-    title: 'Panorama of the whole arch',
+    title: 'Panorama of the arch',
     icon: 'panorama-variant-outline',
     iso: 5000,
     aperture: 2,
@@ -116,7 +116,7 @@ export const MILKY_WAY_RECIPES: Recipe[] = [
   {
     id: 'near-town',
     category: 'milkyWay',
-    title: 'Core through light pollution',
+    title: 'Core near a town',
     icon: 'home-city-outline',
     iso: 1600,
     aperture: 2.8,

@@ -125,7 +125,7 @@ export const MOON_RECIPES: Recipe[] = [
     whiteBalanceK: 4300,
     focus: 'Autofocus on the moon, then switch to manual and recompose.',
     notes:
-      'Look for a halo when thin, high cloud drifts over a bright moon.\nThe ring is 44° across. It only just fits at 24 mm, and 16 mm leaves room for the land.\nThe moon itself will burn out, so hide it behind a branch or a spire. Take filters off, because they add ghost images.',
+      'Look for a halo when thin, high cloud drifts over a bright moon.\nThe ring is 44° across. It nearly fills the frame at 24 mm, and 16 mm leaves room for the land.\nThe moon itself will burn out, so hide it behind a branch or a spire. Take filters off, because they add ghost images.',
     termIds: ['field-of-view', 'clipping', 'gibbous-moon'],
   },
 ];

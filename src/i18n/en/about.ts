@@ -30,11 +30,11 @@ export const about = {
     maxPoints: 'Up to {{points}}',
     parts: {
       visibility: {
-        name: 'Core visible',
+        name: 'Core time',
         rule: 'The share of darkness in which the core is more than 5° high and the moon is down or less than 10% lit.',
       },
       moon: {
-        name: 'No moonlight',
+        name: 'Moon-free',
         rule: 'The share of darkness in which the moon is down or less than 10% lit.',
       },
       height: {

@@ -15,7 +15,6 @@ export const recipes = {
     nightScene: 'Drawing of a lit skyline at dusk',
   },
   iso: 'ISO',
-  isoValue: 'ISO {{iso}}',
   aperture: 'Aperture',
   shutter: 'Shutter',
   whiteBalance: 'White balance',
