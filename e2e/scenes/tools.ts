@@ -1,3 +1,5 @@
+import assert from 'node:assert/strict';
+
 import type { Page } from 'playwright-core';
 
 import { CALCULATOR_IDS, type CalculatorId } from '@/types/calculator';
@@ -19,6 +21,16 @@ const fillFields = (texts: Record<string, string>) => async (page: Page) => {
   for (const [label, text] of Object.entries(texts)) {
     await fillField(page, label, text);
   }
+  await page.keyboard.press('Enter');
+};
+
+/** Fails if the field moves when the result disappears. */
+const enterInvalidAperture = async (page: Page) => {
+  const field = page.getByRole('textbox', { name: 'Aperture' });
+  await field.click();
+  const expectedBox = await field.boundingBox();
+  await fillFields({ Aperture: '0' })(page);
+  assert.deepEqual(await field.boundingBox(), expectedBox);
 };
 
 const openCameraPicker = (page: Page) => pressButton(page, /^Camera,/);
@@ -33,7 +45,7 @@ export const scenes: Scene[] = [
   {
     name: 'tools-invalid',
     path: '/tools/depth-of-field',
-    prepare: fillFields({ Aperture: '0' }),
+    prepare: enterInvalidAperture,
     variants: ['small', 'red'],
   },
   {

@@ -45,7 +45,7 @@ export const deleteProfile = (profile: CameraProfile): void => {
     message: i18n.t('cameraProfiles.deleted', { name: profile.name }),
     action: {
       label: i18n.t('common.undo'),
-      onPress: () => upsertProfile(profile),
+      onPress: () => checkProfileLimit(profile) && upsertProfile(profile),
     },
   });
 };

@@ -41,6 +41,8 @@ export interface Field extends Range {
   /** A `choice` field has presets only; `text` adds the minus and slash keys. */
   inputKind: 'integer' | 'decimal' | 'text' | 'choice';
   presets: Preset[];
+  /** Moves the chips below the input, for long values. */
+  isFullWidth?: boolean;
   /** The unit of a bare number. */
   unit?: UnitKey;
   /** Replaces "`min` to `max`" in errors. */
@@ -81,7 +83,9 @@ export const createDurationField = (
   unit: 's',
   inputKind: 'text',
   presets: options.presets.map((timeS) => ({
-    label: timeS < 1 ? formatShutterInput(timeS) : formatShutter(timeS),
+    label: Number.isInteger(timeS)
+      ? formatShutter(timeS)
+      : formatShutterInput(timeS),
     text: formatShutterInput(timeS),
   })),
   parseText: parseDuration,

@@ -51,7 +51,7 @@ const LIGHT_PRESETS = LIGHT_CONDITIONS.map(({ key, aperture }) => ({
 const DECLINATIONS = [
   { key: 'core', angleDeg: -29 },
   { key: 'equator', angleDeg: 0 },
-  { key: 'nearPole', angleDeg: 80 },
+  { key: 'polar', angleDeg: 80 },
 ] as const;
 
 const SENSOR_SIDE_FIELD = createQuantityField('mm', {
@@ -68,11 +68,14 @@ export const COMMON_FIELDS: Record<Exclude<FieldId, DistanceFieldId>, Field> = {
     max: 3600,
     presets: [5, 10, 15, 20, 30, 60],
   }),
-  cocMm: createQuantityField('mm', {
-    min: 0.0005,
-    max: 1,
-    presets: [0.01, 0.015, 0.02, 0.025, 0.03],
-  }),
+  cocMm: {
+    ...createQuantityField('mm', {
+      min: 0.0005,
+      max: 1,
+      presets: [0.015, 0.02, 0.03],
+    }),
+    isFullWidth: true,
+  },
   declinationDeg: {
     min: -90,
     max: 90,

@@ -108,12 +108,13 @@ export const readProfileForm = (texts: ProfileTexts): ProfileReading => {
   return { errors, sensor, pixelPitchUm, values };
 };
 
-/** "36 × 24 mm · 24 MP · 6 µm · 1.00× crop" */
+/** "36 × 24 mm · 24 MP · 1.00× crop" */
 export const describeProfile = (profile: CameraProfile): string =>
   joinFacts(
     formatSensorSize(profile),
-    profile.megapixels !== null && formatQuantity(profile.megapixels, 'mp'),
-    formatQuantity(profile.pixelPitchUm, 'um', 3),
+    profile.megapixels === null
+      ? formatQuantity(profile.pixelPitchUm, 'um')
+      : formatQuantity(profile.megapixels, 'mp'),
     i18n.t('cameraProfiles.crop', {
       factor: formatCropFactor(profile.cropFactor),
     }),

@@ -1,5 +1,6 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import type { Field } from '@/calculators/field-types';
 import { findPreset } from '@/calculators/read-field';
@@ -70,33 +71,36 @@ export const CalculatorField = memo(function CalculatorField({
       />
     );
   }
-  return (
-    <TextField
-      label={label}
-      value={text}
-      unit={
-        field.unit && BARE_NUMBER.test(text)
-          ? getUnitSymbol(field.unit)
-          : undefined
-      }
-      hint={hint}
-      error={error}
-      keyboardType={KEYBOARD_TYPES[field.inputKind]}
-      maxLength={MAX_TEXT_LENGTH}
-      returnKeyType="done"
-      selectTextOnFocus
-      onChangeText={(nextText) => onChange({ [fieldId]: nextText })}
-      onBlur={onFinishEditing}
-      accessory={
-        presets.length > 0 && (
-          <PresetChips
-            fieldLabel={label}
-            presets={presets}
-            selectedPreset={selectedPreset}
-            onSelect={selectText}
-          />
-        )
-      }
+
+  const chips = presets.length > 0 && (
+    <PresetChips
+      fieldLabel={label}
+      presets={presets}
+      selectedPreset={selectedPreset}
+      onSelect={selectText}
     />
+  );
+  return (
+    <View className="gap-1.5">
+      <TextField
+        label={label}
+        value={text}
+        unit={
+          field.unit && BARE_NUMBER.test(text)
+            ? getUnitSymbol(field.unit)
+            : undefined
+        }
+        hint={hint}
+        error={error}
+        keyboardType={KEYBOARD_TYPES[field.inputKind]}
+        maxLength={MAX_TEXT_LENGTH}
+        returnKeyType="done"
+        selectTextOnFocus
+        onChangeText={(nextText) => onChange({ [fieldId]: nextText })}
+        onBlur={onFinishEditing}
+        accessory={!field.isFullWidth && chips}
+      />
+      {field.isFullWidth && chips}
+    </View>
   );
 });

@@ -13,6 +13,8 @@ interface CalculatorFieldsProps {
   inputs: CalculatorInputs;
   errors: FieldErrors;
   cocMode: Settings['cocMode'];
+  /** True if a camera profile fills the sensor fields. */
+  hasProfile: boolean;
   onChange: (changes: FieldTexts) => void;
   onFinishEditing: () => void;
 }
@@ -23,14 +25,16 @@ export const CalculatorFields = ({
   inputs: { texts, units, defaultCocText },
   errors,
   cocMode,
+  hasProfile,
   onChange,
   onFinishEditing,
 }: CalculatorFieldsProps) => {
   const { t } = useTranslation();
   const cocSource = texts.cocMm === defaultCocText ? cocMode : 'custom';
-  const cocProps = {
-    defaultText: defaultCocText,
-    hint: t(`calculators.cocSources.${cocSource}`),
+  const defaultTexts: FieldTexts = { cocMm: defaultCocText };
+  const hints: FieldTexts = {
+    cocMm: t(`calculators.cocSources.${cocSource}`),
+    pixelPitchUm: hasProfile ? undefined : t('calculators.pitchHint'),
   };
 
   return (
@@ -46,10 +50,11 @@ export const CalculatorFields = ({
               fieldId={fieldId}
               field={field}
               text={texts[fieldId]}
+              defaultText={defaultTexts[fieldId]}
+              hint={hints[fieldId]}
               error={errors[fieldId]}
               onChange={onChange}
               onFinishEditing={onFinishEditing}
-              {...(fieldId === 'cocMm' && cocProps)}
             />
           </View>
         );

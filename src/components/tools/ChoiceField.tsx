@@ -1,5 +1,7 @@
 import { View } from 'react-native';
 
+import { useWindowLayout } from '@/hooks/useWindowLayout';
+
 import { AppText } from '../AppText';
 import { Chip } from '../Chip';
 
@@ -11,28 +13,35 @@ interface ChoiceFieldProps<Option> {
   onSelect: (option: Option) => void;
 }
 
-/** A labelled group of chips that wrap, so every option is in view. */
+/** A labelled grid of chips, with every option in view. */
 export const ChoiceField = <Option,>({
   label,
   options,
   selectedOption,
   getLabel,
   onSelect,
-}: ChoiceFieldProps<Option>) => (
-  <View className="gap-1.5">
-    <AppText variant="label" className="ml-1">
-      {label}
-    </AppText>
-    <View className="flex-row flex-wrap gap-1.5">
-      {options.map((option) => (
-        <View key={getLabel(option)} className="grow">
-          <Chip
-            label={getLabel(option)}
-            isSelected={option === selectedOption}
-            onPress={() => onSelect(option)}
-          />
-        </View>
-      ))}
+}: ChoiceFieldProps<Option>) => {
+  const { isNarrow } = useWindowLayout();
+  return (
+    <View className="gap-1.5">
+      <AppText variant="label" className="ml-1">
+        {label}
+      </AppText>
+      <View className="flex-row flex-wrap gap-1.5">
+        {options.map((option) => (
+          <View
+            key={getLabel(option)}
+            className={`min-w-28 grow flex-row ${isNarrow ? 'basis-2/5' : 'basis-[30%]'}`}
+          >
+            <Chip
+              isStretched
+              label={getLabel(option)}
+              isSelected={option === selectedOption}
+              onPress={() => onSelect(option)}
+            />
+          </View>
+        ))}
+      </View>
     </View>
-  </View>
-);
+  );
+};

@@ -1,13 +1,39 @@
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { type LayoutChangeEvent, ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 
 import type { Preset } from '@/calculators/field-types';
+import { clamp } from '@/helpers/math';
+import { useLayoutSize } from '@/hooks/useLayoutSize';
 
+import { MAX_FONT_SCALE } from '../AppText';
 import { Chip } from '../Chip';
 
-/** Keeps the previous chip in view beside the selected one. */
-const SELECTED_CHIP_OFFSET = 76;
+const CHIP_GAP = 6;
+const CHIP_PADDING = 8;
+const MIN_CHIP_WIDTH = 44;
+/** The width of a digit in a chip's label. */
+const CHARACTER_WIDTH = 9.5;
+
+/** Returns one width for all chips, such that a whole number of them fills the row. */
+const computeChipWidth = (
+  presets: Preset[],
+  fontScale: number,
+  rowWidth?: number,
+): number => {
+  const maxLabelLength = Math.max(...presets.map(({ label }) => label.length));
+  const labelWidth =
+    maxLabelLength * CHARACTER_WIDTH * Math.min(fontScale, MAX_FONT_SCALE);
+  const minWidth = Math.max(labelWidth + CHIP_PADDING, MIN_CHIP_WIDTH);
+  if (rowWidth === undefined) return minWidth;
+
+  const fittingCount = Math.floor(
+    (rowWidth + CHIP_GAP) / (minWidth + CHIP_GAP),
+  );
+  return (
+    (rowWidth + CHIP_GAP) / clamp(fittingCount, 1, presets.length) - CHIP_GAP
+  );
+};
 
 interface PresetChipsProps {
   fieldLabel: string;
@@ -16,7 +42,7 @@ interface PresetChipsProps {
   onSelect: (text: string) => void;
 }
 
-/** One scrolling row of common values, which opens at the selected one. */
+/** A scrolling row of common values. The next chip shows in the page's margin. */
 export const PresetChips = ({
   fieldLabel,
   presets,
@@ -24,38 +50,56 @@ export const PresetChips = ({
   onSelect,
 }: PresetChipsProps) => {
   const { t } = useTranslation();
+  const { fontScale } = useWindowDimensions();
+  const { size, onLayout } = useLayoutSize();
   const scrollRef = useRef<ScrollView>(null);
-  const scrollToChip = ({ nativeEvent }: LayoutChangeEvent) =>
+  const chipWidth = computeChipWidth(presets, fontScale, size?.width);
+
+  const scrollToSelection = () => {
+    if (!selectedPreset || !size) return;
+    const precedingCount = chipWidth < size.width / 2 ? 1 : 0;
+    const firstIndex = Math.max(
+      presets.indexOf(selectedPreset) - precedingCount,
+      0,
+    );
     scrollRef.current?.scrollTo({
-      x: Math.max(nativeEvent.layout.x - SELECTED_CHIP_OFFSET, 0),
+      x: firstIndex * (chipWidth + CHIP_GAP),
       animated: false,
     });
+  };
 
   return (
-    <ScrollView
-      ref={scrollRef}
-      horizontal
-      keyboardShouldPersistTaps="always"
-      showsHorizontalScrollIndicator={false}
-      className="-mr-4"
-      contentContainerClassName="gap-1.5 pr-4"
-    >
-      {presets.map((preset) => (
-        <View
-          key={preset.label}
-          onLayout={(event) => preset === selectedPreset && scrollToChip(event)}
-        >
-          <Chip
-            label={preset.label}
-            accessibilityLabel={t('calculators.preset', {
-              field: fieldLabel,
-              value: preset.label,
-            })}
-            isSelected={preset === selectedPreset}
-            onPress={() => onSelect(preset.text)}
-          />
+    <View onLayout={onLayout}>
+      <ScrollView
+        ref={scrollRef}
+        horizontal
+        keyboardShouldPersistTaps="always"
+        showsHorizontalScrollIndicator={false}
+        snapToInterval={chipWidth + CHIP_GAP}
+        onContentSizeChange={scrollToSelection}
+        className="-mr-4"
+      >
+        <View className="flex-row pr-4" style={{ gap: CHIP_GAP }}>
+          {presets.map((preset) => (
+            <View
+              key={preset.label}
+              className="flex-row"
+              style={{ width: chipWidth }}
+            >
+              <Chip
+                isStretched
+                label={preset.label}
+                accessibilityLabel={t('calculators.preset', {
+                  field: fieldLabel,
+                  value: preset.label,
+                })}
+                isSelected={preset === selectedPreset}
+                onPress={() => onSelect(preset.text)}
+              />
+            </View>
+          ))}
         </View>
-      ))}
-    </ScrollView>
+      </ScrollView>
+    </View>
   );
 };

@@ -8,7 +8,8 @@ import { AppText, MAX_FONT_SCALE } from '../AppText';
 /** Captures each unit, which follows its number after a no-break space. */
 const UNIT = /(\u00a0[^\s\d]+)/;
 
-const LINE_HEIGHTS = { readout: 48, title: 28 };
+/** The line height of each text variant, plus the card's bottom padding. */
+const VALUE_HEIGHTS = { readout: 58, title: 36 };
 
 interface ReadoutProps {
   label: string;
@@ -24,7 +25,7 @@ export const Readout = ({ label, value }: ReadoutProps) => {
   // A short portrait window must also fit a field and the keyboard.
   const isCompact = isShort && !isLandscape;
   const variant = isCompact ? 'title' : 'readout';
-  const height = LINE_HEIGHTS[variant] * Math.min(fontScale, MAX_FONT_SCALE);
+  const height = VALUE_HEIGHTS[variant] * Math.min(fontScale, MAX_FONT_SCALE);
 
   return (
     <View
@@ -32,14 +33,14 @@ export const Readout = ({ label, value }: ReadoutProps) => {
       aria-label={`${label}, ${value ?? t('calculators.noResult')}`}
       aria-live="polite"
       testID="readout"
-      className={`rounded-xl border border-outline bg-panel px-3.5 ${isCompact ? 'py-2' : 'pb-2 pt-3'}`}
+      className={`rounded-xl border border-outline bg-panel px-3.5 ${isCompact ? 'pt-2' : 'pt-3'}`}
     >
       <AppText color="muted" numberOfLines={1}>
         {label}
       </AppText>
-      <View className="justify-center" style={{ minHeight: height }}>
+      <View style={{ height }}>
         {value === undefined ? (
-          <AppText variant="heading" color="muted">
+          <AppText variant={variant} color="muted">
             {t('calculators.noResult')}
           </AppText>
         ) : (

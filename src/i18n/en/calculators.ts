@@ -169,7 +169,7 @@ export const calculators = {
     heavyOvercast: 'Heavy overcast',
     openShade: 'Open shade',
   },
-  declinations: { core: 'Core', equator: 'Equator', nearPole: 'Near pole' },
+  declinations: { core: 'Core', equator: 'Equator', polar: 'Polar' },
   scenes: {
     belowStarlight: 'Darker than starlight',
     milkyWay: 'Milky Way, no moon',
@@ -192,6 +192,7 @@ export const calculators = {
   explain: 'Explain {{name}}',
   preset: '{{field}}: {{value}}',
   defaultPreset: 'Default',
+  pitchHint: 'Not sure? Add your camera with its megapixels.',
   cocSources: {
     auto: 'Automatic, from the sensor size.',
     manual: 'Your value from Settings.',

@@ -32,7 +32,7 @@ export const cameraProfiles = {
     fullFrame: 'Full frame',
     apsC: 'APS-C',
     apsCCanon: 'Canon APS-C',
-    microFourThirds: 'Micro Four Thirds',
+    microFourThirds: 'Micro 4/3',
     oneInch: '1-inch',
     mediumFormat: 'Medium format',
   },

@@ -30,6 +30,7 @@ export const CalculatorContent = ({ calculator }: CalculatorContentProps) => {
   const entries = historyStore.useData((data) => data.entries);
   const evaluation = evaluateCalculator(calculator, inputs);
   const fieldIds = getFieldIds(calculator);
+  const selectedProfile = findSelectedProfile(inputs, context.profiles);
 
   return (
     <CalculatorLayout
@@ -46,7 +47,7 @@ export const CalculatorContent = ({ calculator }: CalculatorContentProps) => {
       {fieldIds.includes('sensorWmm') && (
         <CameraPicker
           profiles={context.profiles}
-          selectedProfile={findSelectedProfile(inputs, context.profiles)}
+          selectedProfile={selectedProfile}
           sensor={readSensorSize(inputs.texts)}
           onSelectProfile={form.selectProfile}
           onSelectSensor={form.selectSensor}
@@ -60,6 +61,7 @@ export const CalculatorContent = ({ calculator }: CalculatorContentProps) => {
         inputs={inputs}
         errors={evaluation.errors}
         cocMode={context.cocMode}
+        hasProfile={selectedProfile !== undefined}
         onChange={form.editTexts}
         onFinishEditing={form.finishEditing}
       />

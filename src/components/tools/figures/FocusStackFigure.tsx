@@ -17,8 +17,8 @@ import { LABEL_HEIGHT, SCENE_START_X, SideView } from './SideView';
 const FRAME_LIST_HEIGHT = 62;
 const STACK_START_X = 2 * SCENE_START_X;
 const MIN_NUMBERED_WIDTH = 18;
-/** Neighbouring zones alternate between these. */
-const BAND_OPACITIES = [0.34, 0.16];
+const BAND_HEIGHT = 26;
+const BAND_GAP = 5;
 
 interface FocusStackFigureProps {
   zones: FocusZone[];
@@ -42,9 +42,14 @@ export const FocusStackFigure = ({
 
   const renderScene = (width: number) => {
     const endM = Math.min(lastZone.farM, 1.5 * lastZone.focusM);
-    const toX = createLogScale([firstZone.nearM, endM], [STACK_START_X, width]);
+    const toX = createLogScale(
+      [firstZone.nearM, endM],
+      [STACK_START_X, width - 1],
+    );
     const bands = zones.map(({ nearM, focusM, farM }, index) => ({
       index,
+      // Alternating rows show where the last zone overlaps the one before it.
+      y: groundY - (1 + (index % 2)) * (BAND_HEIGHT + BAND_GAP),
       startX: toX(nearM),
       focusX: toX(focusM),
       endX: toX(farM),
@@ -55,27 +60,21 @@ export const FocusStackFigure = ({
 
     return (
       <SideView width={width} height={sceneHeight}>
-        {BAND_OPACITIES.map((opacity, parity) => (
-          <Path
-            key={parity}
-            d={bands
-              .filter(({ index }) => index % 2 === parity)
-              .map(
-                ({ startX, endX }) =>
-                  `M${startX} 0H${endX}V${groundY}H${startX}Z`,
-              )
-              .join('')}
-            fill={palette.accent}
-            fillOpacity={opacity}
-          />
-        ))}
         <Path
-          d={wideBands.map(({ focusX }) => `M${focusX} 24V${groundY}`).join('')}
+          d={bands
+            .map(
+              ({ startX, endX, y }) =>
+                `M${startX} ${y}H${endX}v${BAND_HEIGHT}H${startX}Z`,
+            )
+            .join('')}
+          fill={palette.accent}
+          fillOpacity={0.2}
           stroke={palette.accent}
-          strokeWidth={1.5}
+          strokeOpacity={0.6}
+          strokeLinejoin="round"
         />
-        {wideBands.map(({ index, focusX }) => (
-          <SvgLabel key={index} x={focusX} y={17} color="primary" isStrong>
+        {wideBands.map(({ index, focusX, y }) => (
+          <SvgLabel key={index} x={focusX} y={y + 17} color="primary" isStrong>
             {index + 1}
           </SvgLabel>
         ))}
