@@ -1,5 +1,5 @@
 import { HOUR_MS, SECOND_MS } from '@/helpers/duration';
-import { toRadians } from '@/helpers/math';
+import { clamp, toRadians } from '@/helpers/math';
 import {
   computeDotProduct,
   computeSeparationDeg,
@@ -15,7 +15,8 @@ import type { Body, HorizontalCoordinates, Interval, Observer } from './types';
 
 /** Covers the parallax and refraction that the hour angle estimate ignores. */
 const ESTIMATE_MARGIN_DEG = 2;
-const REFINEMENT_COUNT = 3;
+const MAX_STEP_RATIO = 0.7;
+const TIME_TOLERANCE_MS = 500;
 
 /** `altitudeDeg` is apparent: it is compared with the refracted altitude. */
 export interface AlignmentTarget extends HorizontalCoordinates {
@@ -36,23 +37,31 @@ const computeHourAngleRad = (
   return Math.atan2(-x, z * Math.cos(latitudeRad) - y * Math.sin(latitudeRad));
 };
 
-/** Gauss-Newton steps along the body's path towards `targetDirection`. */
+/**
+ * Gauss-Newton steps along the body's path towards `targetDirection`. Where
+ * refraction bends the path, full steps oscillate, so each step is limited to
+ * a fraction of the previous one.
+ */
 const findClosestApproachMs = (
   computeDirection: (instantMs: number) => Vector,
   targetDirection: Vector,
   estimateMs: number,
 ): number => {
   let instantMs = estimateMs;
-  for (let step = 0; step < REFINEMENT_COUNT; step += 1) {
+  let maxStepMs = HOUR_MS;
+  while (maxStepMs > TIME_TOLERANCE_MS) {
     const direction = computeDirection(instantMs);
     const velocity = subtractVectors(
       computeDirection(instantMs + SECOND_MS),
       direction,
     );
     const offset = subtractVectors(targetDirection, direction);
-    instantMs +=
+    const fullStepMs =
       (SECOND_MS * computeDotProduct(offset, velocity)) /
       computeDotProduct(velocity, velocity);
+    const stepMs = clamp(fullStepMs, -maxStepMs, maxStepMs);
+    instantMs += stepMs;
+    maxStepMs = Math.abs(stepMs) * MAX_STEP_RATIO;
   }
   return Math.round(instantMs);
 };
