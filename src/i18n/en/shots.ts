@@ -1,1 +1,162 @@
-export const shots = {} as const;
+export const shots = {
+  bodies: { sun: 'sun', moon: 'moon', core: 'core' },
+  gpsSiteName: 'GPS position',
+  periods: {
+    threeMonths: 'Next 3 months',
+    oneYear: 'Next 12 months',
+    twoYears: 'Next 2 years',
+    fiveYears: 'Next 5 years',
+  },
+  finder: {
+    title: 'Find a shot',
+    camera: 'Camera position',
+    targetKinds: { landmark: 'Landmark', direction: 'Direction' },
+    coreHint:
+      'Only times when the core is visible count: a dark sky, no bright moon and at least 5° high.',
+    coordinates: 'Landmark coordinates',
+    coordinatesPlaceholder: 'Latitude, longitude or a map link',
+    height: 'Height above the camera',
+    heightHint: 'The elevation of its top, minus the camera’s.',
+    azimuth: 'Azimuth',
+    azimuthHint: 'Direction from true north',
+    altitude: 'Altitude',
+    altitudeHint: 'Height above the horizon',
+    distance: 'Distance',
+    belowHorizon:
+      'This is below a level horizon, so it shows against the sky only from a high viewpoint.',
+    takeFromSky: 'Take from Sky',
+    takeFromSkyHint: 'Aim the crosshair, then tap “Find a shot here”.',
+    tolerance: 'Tolerance',
+    toleranceHint: 'The sun and the moon are each about 0.5° wide.',
+    period: 'Dates',
+    submit: 'Find dates',
+  },
+  errors: {
+    range: 'Must be from {{min}} to {{max}}.',
+    azimuthRange: 'Must be from 0° to 360°.',
+    compassConflict: 'The degrees and the letters disagree. Remove one.',
+    ownPosition:
+      'That is where the camera stands. Enter the landmark’s position.',
+    tooFar:
+      'That is more than {{max}} from the camera. Check the coordinates and their signs.',
+    tooLow:
+      'Its top would be {{angle}} below the horizon, with no sky behind it.',
+    emptyTitle: 'Give the shot a title.',
+    tooManyShots: 'You have {{max}} saved shots. Delete one to save another.',
+  },
+  target: {
+    altitude: '{{altitude}}\u00a0high',
+    distance: '{{distance}}\u00a0away',
+    landmark: 'Landmark at {{coordinates}}',
+  },
+  results: {
+    titles: {
+      sun: 'Sun alignments',
+      moon: 'Moon alignments',
+      core: 'Core alignments',
+    },
+    site: 'From {{name}}',
+    tolerance: 'Within {{tolerance}}',
+    idleTitle: 'Line up the sky with your subject',
+    idleMessage:
+      'Give a landmark or a direction to see every date on which the sun, moon or core passes it.',
+    count_one: '{{count}} match',
+    count_other: '{{count}} matches',
+    filteredCount: '{{listedCount}} of {{total}}',
+    searching: 'Searching…',
+    cancelled: 'Search cancelled. Dates from {{date}} on were not searched.',
+    restart: 'Search again',
+    filters: {
+      nearFullMoon: { short: 'Near-full', full: 'Near-full moon' },
+      goldenOrBlueHour: {
+        short: 'Golden or blue',
+        full: 'Golden or blue hour',
+      },
+      weekend: { short: 'Weekends', full: 'Weekends' },
+    },
+    miss: '{{angle}} off',
+    discWidth: 'Disc {{width}} wide',
+    open: 'Open {{date}} at {{time}} in Plan',
+    save: 'Save {{date}} at {{time}}',
+    viewSaved: 'View the saved shot of {{date}} at {{time}}',
+  },
+  sideStep: {
+    left: 'Step {{distance}} left for {{time}}',
+    right: 'Step {{distance}} right for {{time}}',
+    centred: 'Centred from here',
+    none: 'No side step centres it',
+  },
+  noMatch: {
+    title: 'No date lines up',
+    changeSearch: 'Change the search',
+    atAzimuth: 'at {{azimuth}}',
+    betweenAzimuths: 'between {{min}} and {{max}}',
+    horizonAzimuths:
+      'The {{body}} rises only {{rising}} here on these dates, and sets {{setting}}.',
+    azimuths:
+      'The {{body}} climbs through {{altitude}} only {{rising}} here on these dates, and sinks through it {{setting}}.',
+    neverRises: 'The {{body}} never rises here on these dates.',
+    staysBelow:
+      'The {{body}} gets no higher than {{limit}} here on these dates.',
+    staysAbove:
+      'The {{body}} gets no lower than {{limit}} here on these dates.',
+    outsideTolerance:
+      'The {{body}} can reach this spot, but misses it by more than {{tolerance}} on these dates. Try a wider tolerance or more dates.',
+    coreNotVisible:
+      'The core passes this spot, but never while it is visible on these dates. That takes a dark sky, no bright moon and a height of at least 5°.',
+    filteredTitle: 'No match fits the filters',
+    filtered_one: 'There is {{count}} match without them.',
+    filtered_other: 'There are {{count}} matches without them.',
+    clearFilters: 'Clear filters',
+  },
+  countdown: {
+    now: 'Now',
+    future: 'In {{duration}}',
+    past: '{{duration}} ago',
+  },
+  planCard: {
+    title: 'Shots',
+    nextTitle: 'Next shot',
+    intro: 'Find when the sun, moon or core lines up with a landmark.',
+    viewAll: 'All shots',
+    saveMinute: 'Save this time',
+  },
+  list: {
+    title: 'Saved shots',
+    upcoming: 'Upcoming',
+    past: 'Past',
+    emptyTitle: 'No saved shots yet',
+    emptyMessage:
+      'Find when the sun, moon or core lines up with a landmark, or save any time from Plan.',
+  },
+  detail: {
+    title: 'Shot',
+    place: 'Place',
+    coordinates: 'Coordinates',
+    light: 'Light',
+    openInPlan: 'Open in Plan',
+    share: 'Share',
+    addToCalendar: 'Add to calendar',
+    edit: 'Edit shot',
+    delete: 'Delete shot',
+    deleted: 'Shot deleted',
+    shareFailed: 'The shot could not be shared.',
+    calendarFailed: 'No calendar app could be opened.',
+    calendarDenied: 'Calendar access is off.',
+  },
+  editor: {
+    newTitle: 'Save shot',
+    editTitle: 'Edit shot',
+    title: 'Title',
+    titlePlaceholder: 'Moonrise over the arch',
+    notes: 'Notes',
+    notesPlaceholder: 'Lens, parking, where to stand',
+    saved: 'Shot saved',
+    view: 'View',
+    defaultTitles: {
+      sun: 'Sun alignment',
+      moon: 'Moon alignment',
+      core: 'Milky Way alignment',
+    },
+  },
+} as const;

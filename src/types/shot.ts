@@ -1,0 +1,18 @@
+import type { NamedSite } from './location';
+
+export interface ShotDraft {
+  title: string;
+  notes: string;
+  /** A whole minute. */
+  instantMs: number;
+  /** A copy, so that the shot outlives its place. */
+  site: NamedSite;
+}
+
+export interface Shot extends ShotDraft {
+  id: string;
+}
+
+export const MAX_SHOT_COUNT = 500;
+export const MAX_SHOT_TITLE_LENGTH = 80;
+export const MAX_SHOT_NOTES_LENGTH = 1000;
