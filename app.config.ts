@@ -38,9 +38,11 @@ const config: ExpoConfig = {
     permissions: ['android.permission.HIGH_SAMPLING_RATE_SENSORS'],
     blockedPermissions: [
       'android.permission.ACTIVITY_RECOGNITION',
+      'android.permission.READ_CALENDAR',
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.RECORD_AUDIO',
       'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.WRITE_CALENDAR',
       'android.permission.WRITE_EXTERNAL_STORAGE',
     ],
   },
@@ -53,6 +55,18 @@ const config: ExpoConfig = {
         image: './assets/splash.png',
         imageWidth: 200,
         backgroundColor: BACKGROUND_COLOR,
+      },
+    ],
+    [
+      // The event dialog needs access only on iOS 16. `writeOnlyAccess` omits
+      // the full-access key of later versions.
+      'expo-calendar',
+      {
+        calendarPermission:
+          'Duskarc adds a saved shot to your calendar when you ask. It reads no events.',
+        writeOnlyAccess: true,
+        writeOnlyCalendarPermission: false,
+        remindersPermission: false,
       },
     ],
     [
