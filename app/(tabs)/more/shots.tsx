@@ -1,0 +1,1 @@
+export { SavedShotsScreen as default } from '@/screens/shots/SavedShotsScreen';

@@ -1,0 +1,1 @@
+export { FindShotScreen as default } from '@/screens/shots/FindShotScreen';

@@ -1,0 +1,1 @@
+export { ShotMatchesScreen as default } from '@/screens/shots/ShotMatchesScreen';

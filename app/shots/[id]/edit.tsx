@@ -1,0 +1,1 @@
+export { EditShotScreen as default } from '@/screens/shots/EditShotScreen';

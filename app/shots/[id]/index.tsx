@@ -1,0 +1,1 @@
+export { ShotScreen as default } from '@/screens/shots/ShotScreen';

@@ -1,0 +1,1 @@
+export { NewShotScreen as default } from '@/screens/shots/NewShotScreen';

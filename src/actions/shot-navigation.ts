@@ -1,0 +1,42 @@
+import { router } from 'expo-router';
+
+import { isSameSite } from '@/helpers/shots/saved-shots';
+import type { NamedSite, Site } from '@/types/location';
+
+import { activateSite } from './active-location';
+import { openPlanAt } from './navigation';
+
+/** Navigating to a tab from above the tabs would push a second tab navigator. */
+const dismissToTabs = (): void => {
+  if (router.canDismiss()) router.dismissAll();
+};
+
+export const openShotFinder = (): void => router.navigate('/find-shot');
+
+export const openShotMatches = (): void =>
+  router.navigate('/find-shot/results');
+
+export const openSavedShots = (): void =>
+  router.navigate('/more/shots', { withAnchor: true });
+
+export const openShot = (shotId: string): void =>
+  router.navigate(`/shots/${shotId}`);
+
+export const openShotEditor = (shotId: string): void =>
+  router.navigate(`/shots/${shotId}/edit`);
+
+export const openSkyFromFinder = (): void => {
+  dismissToTabs();
+  router.navigate('/sky');
+};
+
+/** Keeps `activeSite` if it equals `site`, so that GPS stays active. */
+export const openPlanAtSite = (
+  site: NamedSite,
+  instantMs: number,
+  activeSite: Site | null,
+): void => {
+  if (!activeSite || !isSameSite(site, activeSite)) activateSite(site);
+  dismissToTabs();
+  openPlanAt(instantMs);
+};

@@ -1,0 +1,69 @@
+import { memo } from 'react';
+import { Pressable, View } from 'react-native';
+
+import { computeLightPhase, type LightPhase } from '@/astronomy';
+import { joinFacts } from '@/helpers/format';
+import { formatCountdown, formatShotTime } from '@/helpers/shots/shot-text';
+import type { ClockFormat } from '@/types/settings';
+import type { Shot } from '@/types/shot';
+
+import { AppText } from '../AppText';
+import { Icon, type IconName } from '../Icon';
+import { SkyTile } from './SkyTile';
+
+const LIGHT_PHASE_ICONS: Record<LightPhase, IconName> = {
+  day: 'white-balance-sunny',
+  golden: 'weather-sunset',
+  blue: 'weather-sunset',
+  nautical: 'weather-night',
+  astronomical: 'weather-night',
+  dark: 'creation',
+};
+
+interface ShotRowProps {
+  shot: Shot;
+  nowMs: number;
+  clockFormat: ClockFormat;
+  isSelected?: boolean;
+  onPress: (shotId: string) => void;
+}
+
+export const ShotRow = memo(function ShotRow({
+  shot,
+  nowMs,
+  clockFormat,
+  isSelected = false,
+  onPress,
+}: ShotRowProps) {
+  const lightPhase = computeLightPhase(shot.site, shot.instantMs);
+  const time = formatShotTime(shot, clockFormat);
+  const details = joinFacts(
+    formatCountdown(shot.instantMs, nowMs),
+    shot.site.name,
+  );
+
+  return (
+    <Pressable
+      role="button"
+      aria-label={shot.title}
+      accessibilityHint={joinFacts(time, details)}
+      aria-selected={isSelected}
+      onPress={() => onPress(shot.id)}
+      className={`flex-row items-center gap-3 rounded-xl border bg-panel py-2.5 pl-2.5 pr-1.5 active:opacity-70 ${isSelected ? 'border-accent' : 'border-transparent'}`}
+    >
+      <SkyTile lightPhase={lightPhase} size={56}>
+        <Icon name={LIGHT_PHASE_ICONS[lightPhase]} size={26} color="primary" />
+      </SkyTile>
+      <View className="flex-1 gap-0.5">
+        <AppText variant="subheading" numberOfLines={2}>
+          {shot.title}
+        </AppText>
+        <AppText color="secondary">{time}</AppText>
+        <AppText variant="caption" color="muted" numberOfLines={1}>
+          {details}
+        </AppText>
+      </View>
+      <Icon name="chevron-right" color={isSelected ? 'accent' : 'muted'} />
+    </Pressable>
+  );
+});

@@ -1,0 +1,32 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import type { Body } from '@/astronomy';
+import { Chip } from '@/components/Chip';
+import { FILTERS_BY_BODY } from '@/helpers/shots/filters';
+import {
+  toggleMatchFilter,
+  useShotFinderStore,
+} from '@/stores/shot-finder.store';
+
+interface MatchFiltersProps {
+  body: Body;
+}
+
+export const MatchFilters = ({ body }: MatchFiltersProps) => {
+  const { t } = useTranslation();
+  const filters = useShotFinderStore((finder) => finder.selectedFilters);
+  return (
+    <View className="flex-row flex-wrap gap-2">
+      {FILTERS_BY_BODY[body].map((filter) => (
+        <Chip
+          key={filter}
+          label={t(`shots.results.filters.${filter}.short`)}
+          accessibilityLabel={t(`shots.results.filters.${filter}.full`)}
+          isSelected={filters.includes(filter)}
+          onPress={() => toggleMatchFilter(filter)}
+        />
+      ))}
+    </View>
+  );
+};

@@ -1,0 +1,255 @@
+// The expected matches come from a GeographicLib bearing and from sampling
+// Astronomy Engine's own horizon coordinates every 2 s.
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
+
+import { BALANCED_ROCK } from '../../dev/sample-places';
+import {
+  advanceTime,
+  fillField,
+  pressButton,
+  renderApp,
+  selectSegment,
+  TABLET,
+} from '../app';
+
+const FIRST_MATCH = 'Mon 17 May 2027 at 18:22';
+const OPEN_FIRST_MATCH = `Open ${FIRST_MATCH} in Plan`;
+
+const renderFinder = (options = {}) =>
+  renderApp({ path: '/find-shot', places: [BALANCED_ROCK], ...options });
+
+const fillLandmark = async (coordinatesText = '38.72, -109.56') => {
+  await fillField('Landmark coordinates', coordinatesText);
+  await fillField('Height above the camera', '120');
+};
+
+const searchLandmark = async (coordinatesText) => {
+  await fillLandmark(coordinatesText);
+  await pressButton('Find dates');
+};
+
+const searchDirection = async (bodyName, azimuthText, altitudeText) => {
+  await pressButton(bodyName);
+  await selectSegment('Direction');
+  await fillField('Azimuth', azimuthText);
+  await fillField('Altitude', altitudeText);
+  await pressButton('Find dates');
+};
+
+/** Advances no timer, so the search stays at its start. */
+const startLandmarkSearch = async () => {
+  await fillLandmark();
+  await act(async () => fireEvent.press(screen.getByLabelText('Find dates')));
+};
+
+const expectText = (text) => expect(screen.getByText(text)).toBeOnTheScreen();
+
+const expectLabel = (label) =>
+  expect(screen.getByLabelText(label)).toBeOnTheScreen();
+
+const expectPlanAtFirstMatch = () => {
+  expectLabel('Change date, Mon 17 May');
+  expectLabel('Change time, 18:22');
+};
+
+describe('the shot finder form', () => {
+  it('leads from a landmark to a saved shot and on to Plan', async () => {
+    const app = await renderFinder({ path: '/' });
+    await pressButton('Find a shot');
+    await searchLandmark();
+    await pressButton(`Save ${FIRST_MATCH}`);
+    await fillField('Title', 'Moon on the tower');
+    await pressButton('Save');
+
+    await app.restartApp();
+    await pressButton('Moon on the tower');
+    await pressButton('Open in Plan');
+
+    expectPlanAtFirstMatch();
+  });
+
+  it('derives the bearing, altitude and distance of a landmark', async () => {
+    await renderFinder({ scenario: { isOnline: false } });
+    await fillLandmark();
+
+    expectLabel('Azimuth, 113.0° ESE');
+    expectLabel('Altitude, 2.41°');
+    expectLabel('Distance, 2.8 km');
+  });
+
+  it('takes the landmark from the map', async () => {
+    const { services } = await renderFinder();
+    fireEvent(screen.UNSAFE_getByType(services.mapPicker.MapView), 'pick', {
+      lat: 38.7201234,
+      lon: -109.56,
+    });
+    expect(screen.getByLabelText('Landmark coordinates')).toHaveDisplayValue(
+      '38.720123, -109.560000',
+    );
+  });
+
+  it.each([
+    ['at the camera', '38.73, -109.59', /where the camera stands/],
+    ['out of range', '38.72, 109.56', /more than 500 km/],
+  ])(
+    'shows an inline error for a landmark %s',
+    async (_name, text, expectedError) => {
+      await renderFinder();
+      await searchLandmark(text);
+      expect(screen.getByRole('alert')).toHaveTextContent(expectedError);
+    },
+  );
+
+  it('shows an inline error for an altitude out of range', async () => {
+    await renderFinder();
+    await searchDirection('Sun', '180', '95');
+    expect(screen.getByRole('alert')).toHaveTextContent(
+      'Must be from −2° to 90°.',
+    );
+  });
+
+  it('leads to Sky without a second tab navigator', async () => {
+    await renderFinder();
+    await selectSegment('Direction');
+    await pressButton('Take from Sky');
+
+    expect(screen.getByRole('tab', { name: 'Sky' })).toBeSelected();
+    expect(router.canDismiss()).toBe(false);
+  });
+
+  it('takes the direction of the crosshair', async () => {
+    await renderFinder({
+      path: '/find-shot?azimuthDeg=118.2345&altitudeDeg=0',
+    });
+
+    expect(screen.getByLabelText('Azimuth')).toHaveDisplayValue('118.23');
+    expect(screen.getByLabelText('Altitude')).toHaveDisplayValue('0');
+  });
+
+  it('keeps the other fields during a visit to Sky', async () => {
+    await renderFinder();
+    await pressButton('Sun');
+    await fillLandmark();
+    await selectSegment('Direction');
+    await pressButton('Take from Sky');
+
+    await act(async () =>
+      router.navigate('/find-shot?azimuthDeg=118&altitudeDeg=2'),
+    );
+    await selectSegment('Landmark');
+
+    expect(screen.getByRole('button', { name: 'Sun' })).toBeSelected();
+    expect(screen.getByDisplayValue('38.72, -109.56')).toBeOnTheScreen();
+  });
+
+  it('asks for a location if there is none', async () => {
+    await renderFinder({
+      places: [],
+      scenario: { locationPermission: 'undetermined' },
+    });
+    expectText('Add a location to start planning.');
+  });
+});
+
+describe('the shot finder results', () => {
+  it('gives the conditions and the framing of a match', async () => {
+    await renderFinder();
+    await searchLandmark();
+
+    expect(screen.getByLabelText(OPEN_FIRST_MATCH)).toHaveProp(
+      'accessibilityHint',
+      '0.60° off · Daylight · Waxing gibbous · 94% · Step 41\u00a0m right for 18:19 · Disc 26\u00a0m wide',
+    );
+  });
+
+  it('returns to Plan at the minute of a tapped match', async () => {
+    await renderFinder();
+    await searchLandmark();
+    await pressButton(OPEN_FIRST_MATCH);
+
+    expectPlanAtFirstMatch();
+    expect(router.canDismiss()).toBe(false);
+  });
+
+  it('opens a saved match with its framing in the notes', async () => {
+    await renderFinder();
+    await searchLandmark();
+    await pressButton(`Save ${FIRST_MATCH}`);
+    await pressButton('Save');
+    await pressButton(`View the saved shot of ${FIRST_MATCH}`);
+
+    expectText(
+      /^Landmark at 38.7200° N, 109.5600° W.*Step 41 m right for 18:19$/,
+    );
+  });
+
+  it('filters the matches', async () => {
+    await renderFinder();
+    await searchLandmark();
+    await pressButton('Weekends');
+    expectText('6 of 22 matches');
+  });
+
+  it('uses the chosen tolerance', async () => {
+    await renderFinder();
+    await pressButton('Tolerance, 1°');
+    await pressButton('0.5°');
+    await searchLandmark();
+
+    expectText(/^\d+ matches$/);
+    expect(screen.queryByLabelText(OPEN_FIRST_MATCH)).toBeNull();
+  });
+
+  it('lists the matches beside the form on a tablet', async () => {
+    await renderFinder({ windowSize: TABLET });
+    await searchLandmark();
+
+    expectText('22 matches');
+    expectLabel('Landmark coordinates');
+  });
+
+  it('offers to clear filters that hide every match', async () => {
+    await renderFinder();
+    await searchDirection('Sun', '180', '50');
+    await pressButton('Golden or blue hour');
+    await pressButton('Clear filters');
+    expectText(/^\d+ matches$/);
+  });
+
+  it('says what the body can reach if nothing lines up', async () => {
+    await renderFinder();
+    await searchDirection('Sun', '20', '0');
+    expectText(/^The sun rises only between 59° and 120° here/);
+  });
+
+  it('lists no core alignment that is too low to be visible', async () => {
+    await renderFinder();
+    await searchDirection('Core', '130', '2');
+    expectText(/never while it is visible/);
+  });
+
+  it('shows progress while it searches', async () => {
+    await renderFinder();
+    await startLandmarkSearch();
+    expect(screen.getByRole('progressbar')).toBeOnTheScreen();
+  });
+
+  it('stops searching when cancelled', async () => {
+    await renderFinder();
+    await startLandmarkSearch();
+    await pressButton('Cancel');
+    await advanceTime();
+
+    expectText(/^Search cancelled/);
+    expect(screen.queryByLabelText(OPEN_FIRST_MATCH)).toBeNull();
+  });
+
+  it('restarts a cancelled search', async () => {
+    await renderFinder();
+    await startLandmarkSearch();
+    await pressButton('Cancel');
+    await pressButton('Search again');
+    expectText('22 matches');
+  });
+});
