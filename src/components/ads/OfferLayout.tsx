@@ -3,24 +3,28 @@ import { ScrollView, View } from 'react-native';
 
 import { useWindowLayout } from '@/hooks/useWindowLayout';
 
+import { DuskIllustration } from './DuskIllustration';
+
 interface OfferLayoutProps {
   controls: ReactNode;
   children: ReactNode;
 }
 
-/** Scrolls `children` and keeps `controls` in view, below or beside them. */
+/**
+ * Scrolls `children` and keeps `controls` in view, below or beside them. An
+ * illustration takes the remaining height.
+ */
 export const OfferLayout = ({ controls, children }: OfferLayoutProps) => {
-  const { isLandscape, isShort, isWide } = useWindowLayout();
-  const content = <View className="gap-4 px-4 pb-4">{children}</View>;
+  const { isLandscape, isShort } = useWindowLayout();
 
   if (isLandscape && isShort) {
     return (
-      <View className="flex-1 flex-row">
-        <ScrollView className="flex-1">{content}</ScrollView>
-        <ScrollView
-          className="flex-1"
-          contentContainerClassName="grow justify-center px-4"
-        >
+      <View className="flex-1 flex-row gap-6 px-4">
+        <ScrollView className="flex-1" contentContainerClassName="gap-4 pb-4">
+          {children}
+        </ScrollView>
+        <ScrollView className="flex-1" contentContainerClassName="grow gap-2.5">
+          <DuskIllustration />
           {controls}
         </ScrollView>
       </View>
@@ -28,8 +32,11 @@ export const OfferLayout = ({ controls, children }: OfferLayoutProps) => {
   }
 
   return (
-    <View className="w-full max-w-[560px] flex-1 self-center">
-      <ScrollView className={isWide ? 'grow-0' : 'grow'}>{content}</ScrollView>
+    <View className="max-h-[690px] w-full max-w-[560px] flex-1 self-center">
+      <ScrollView contentContainerClassName="grow gap-4 px-4 pb-2.5">
+        {!isShort && <DuskIllustration />}
+        {children}
+      </ScrollView>
       <View className="px-4 pb-1.5 pt-2.5">{controls}</View>
     </View>
   );

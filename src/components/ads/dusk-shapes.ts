@@ -1,8 +1,8 @@
 /** The coordinate space of the shapes in `DuskIllustration`. */
-export const VIEW_BOX = { width: 360, height: 200 };
+export const VIEW_BOX = { x: 0, y: -120, width: 360, height: 320 };
 
-const STAR_COUNT = 110;
-const STAR_FIELD_HEIGHT = 150;
+const STAR_COUNT = 170;
+const STAR_FIELD_HEIGHT = 270;
 
 /** Maps `seed` to a repeatable pseudorandom value in [0, 1). */
 const hashToUnit = (seed: number): number =>
@@ -12,7 +12,7 @@ export const STARS = Array.from({ length: STAR_COUNT }, (_, index) => {
   const brightness = hashToUnit(3 * index + 3) ** 4;
   return {
     cx: hashToUnit(3 * index + 1) * VIEW_BOX.width,
-    cy: hashToUnit(3 * index + 2) * STAR_FIELD_HEIGHT,
+    cy: VIEW_BOX.y + hashToUnit(3 * index + 2) * STAR_FIELD_HEIGHT,
     r: 0.4 + 0.7 * brightness,
     opacity: 0.4 + 0.6 * brightness,
   };

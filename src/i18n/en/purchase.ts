@@ -6,10 +6,9 @@ export const purchase = {
     message: 'Remove every ad for good and support Duskarc.',
   },
   owned: {
-    title: 'Ads are gone for good',
+    title: 'Ads are gone',
     message: 'Thank you for supporting Duskarc. Clear skies!',
-    receipt: 'Purchased. There is nothing more to pay.',
-    done: 'Done',
+    badge: 'Purchased',
   },
   benefits: {
     onePayment: {
@@ -31,6 +30,7 @@ export const purchase = {
   purchasing: 'Waiting for the store…',
   pending: 'Payment pending',
   offline: 'Connect to buy.',
+  offlineHint: 'You are offline. Every tool still works.',
   restore: 'Restore purchase',
   granted: 'Ads removed. Thank you!',
   restored: 'Purchase restored',

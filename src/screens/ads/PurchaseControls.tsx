@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { restorePurchase } from '@/actions/purchase';
+import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { useObservable } from '@/hooks/useObservable';
 import { useServices } from '@/services';
@@ -20,6 +21,11 @@ export const PurchaseControls = () => {
   return (
     <View className="gap-2.5">
       <PurchaseNotice />
+      {!isOnline && (
+        <AppText color="muted" className="text-center">
+          {t('purchase.offlineHint')}
+        </AppText>
+      )}
       {isOnline && !isPaymentPending ? (
         <BuyButton />
       ) : (
