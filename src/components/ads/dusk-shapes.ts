@@ -1,14 +1,13 @@
+import { createRange } from '@/helpers/math';
+import { hashToUnit } from '@/helpers/noise';
+
 /** The coordinate space of the shapes in `DuskIllustration`. */
 export const VIEW_BOX = { x: 0, y: -120, width: 360, height: 320 };
 
 const STAR_COUNT = 170;
 const STAR_FIELD_HEIGHT = 270;
 
-/** Maps `seed` to a repeatable pseudorandom value in [0, 1). */
-const hashToUnit = (seed: number): number =>
-  Math.abs(Math.sin(seed) * 10_000) % 1;
-
-export const STARS = Array.from({ length: STAR_COUNT }, (_, index) => {
+export const STARS = createRange(STAR_COUNT).map((index) => {
   const brightness = hashToUnit(3 * index + 3) ** 4;
   return {
     cx: hashToUnit(3 * index + 1) * VIEW_BOX.width,

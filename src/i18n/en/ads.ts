@@ -6,7 +6,7 @@ export const ads = {
       title: 'See it before dark',
       message: 'Point your phone to find the Milky Way.',
     },
-    tools: {
+    npf: {
       title: 'Keep your stars sharp',
       message: 'Find the longest exposure for your lens.',
     },

@@ -7,7 +7,8 @@ import type { AdSlot } from '../ad-slot';
 /** None leads to a screen that carries an ad, so none advertises its own screen. */
 const HOUSE_ADS = [
   { feature: 'sky', icon: 'star-four-points', color: 'core', path: '/sky' },
-  { feature: 'tools', icon: 'camera-iris', color: 'day', path: '/tools' },
+  { feature: 'npf', icon: 'camera-iris', color: 'moon', path: '/tools/npf' },
+  { feature: 'recipes', icon: 'creation', color: 'sun', path: '/more/recipes' },
 ] as const;
 
 /** Serves the bundled ads for the app's own features in rotation. */
