@@ -1,3 +1,16 @@
-import { Page } from '@/components/Page';
+import { useTranslation } from 'react-i18next';
 
-export const CalendarScreen = () => <Page>{null}</Page>;
+import { useActiveLocation } from '@/hooks/useActiveLocation';
+
+import { NoLocationPage } from '../shared/NoLocationPage';
+import { LocationCalendar } from './LocationCalendar';
+
+export const CalendarScreen = () => {
+  const { t } = useTranslation();
+  const location = useActiveLocation();
+  return location ? (
+    <LocationCalendar location={location} />
+  ) : (
+    <NoLocationPage title={t('common.tabs.calendar')} />
+  );
+};
