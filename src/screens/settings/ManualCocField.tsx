@@ -37,7 +37,6 @@ export const ManualCocField = () => {
       }
       keyboardType="decimal-pad"
       returnKeyType="done"
-      selectTextOnFocus
       value={text}
       onChangeText={changeText}
     />
