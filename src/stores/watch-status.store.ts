@@ -29,13 +29,16 @@ export const startWatchSync = (): number => {
   return syncId;
 };
 
+export const isLatestWatchSync = (syncId: number): boolean =>
+  syncId === useWatchStatusStore.getState().latestSyncId;
+
 /** Does nothing if a later sync has started. */
 export const finishWatchSync = (
   syncId: number,
   status: WatchStatus,
   payloadText: string | null,
 ): void => {
-  if (syncId !== useWatchStatusStore.getState().latestSyncId) return;
+  if (!isLatestWatchSync(syncId)) return;
   const isSent = status.kind === 'sent' || status.kind === 'queued';
   useWatchStatusStore.setState({
     status,

@@ -4,8 +4,8 @@ import type { Observable } from '@/services/observable';
 export interface PayloadSource {
   /** Resolves to the latest payload text, or null if the phone has sent none. */
   readPayload: () => Promise<string | null>;
-  /** Calls `onChange` when the payload may have changed. Returns the function that unsubscribes. */
-  subscribe: (onChange: () => void) => () => void;
+  /** Notifies when the payload may have changed. */
+  subscribe: Observable<unknown>['subscribe'];
 }
 
 /** Everything that the watch app needs from a device. */

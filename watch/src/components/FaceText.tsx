@@ -1,6 +1,6 @@
 import { AppText, type AppTextProps } from '@/components/AppText';
 
-/** The ring leaves no room for enlarged text. The other pages repeat it and scale. */
+/** Text of a fixed size, to fit inside the ring. The other pages follow the system size. */
 export const FaceText = (textProps: AppTextProps) => (
   <AppText
     variant="captionStrong"

@@ -2,25 +2,22 @@ import type { Interval } from '@/astronomy';
 import { addDays } from '@/helpers/date';
 import { DAY_MS, roundToMinute } from '@/helpers/duration';
 import {
-  formatClockDigits,
   formatShortDate,
   formatTime,
   formatTimeRange,
   type TimeFormat,
 } from '@/helpers/format';
-import { getLocalDate, getLocalTime } from '@/helpers/timezone';
+import { getLocalDate } from '@/helpers/timezone';
 import { i18n } from '@/i18n';
 
 /** "21:05" or "9:05p". */
 export const formatNarrowTime = (
   instantMs: number,
-  { timezone, clockFormat }: TimeFormat,
-): string => {
-  const time = getLocalTime(roundToMinute(instantMs), timezone);
-  const digits = formatClockDigits(time, clockFormat);
-  if (clockFormat === '24') return digits;
-  return `${digits}${i18n.t(time.hour < 12 ? 'format.narrowAm' : 'format.narrowPm')}`;
-};
+  timeFormat: TimeFormat,
+): string =>
+  formatTime(instantMs, timeFormat)
+    .replace(`\u00a0${i18n.t('format.am')}`, i18n.t('format.narrowAm'))
+    .replace(`\u00a0${i18n.t('format.pm')}`, i18n.t('format.narrowPm'));
 
 /** "Today", "Tomorrow" or "Wed 25 Aug". */
 export const formatEventDate = (
