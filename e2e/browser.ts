@@ -3,7 +3,12 @@ import path from 'node:path';
 
 import { type Browser, chromium } from 'playwright-core';
 
-const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+const EXECUTABLE_NAMES = [
+  'chromium-headless-shell',
+  'chromium',
+  'chromium-browser',
+  'google-chrome',
+];
 
 const findChromium = (): string | undefined =>
   (process.env.PATH ?? '')
