@@ -102,10 +102,11 @@ export const COMMON_FIELDS: Record<Exclude<FieldId, DistanceFieldId>, Field> = {
       factor: FILTER_FACTOR_RANGE,
     }),
     inputKind: 'text',
-    presets: [8, 16, 64, 400, 1000, 32_000, 100_000].map((factor) => ({
+    presets: [8, 64, 400, 1000, 32_000, 100_000].map((factor) => ({
       label: `ND${factor}`,
       text: `ND${factor}`,
     })),
+    isFullWidth: true,
     parseText: parseFilterStops,
     formatValue: formatStops,
   },

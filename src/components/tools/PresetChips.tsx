@@ -54,18 +54,15 @@ export const PresetChips = ({
   const { size, onLayout } = useLayoutSize();
   const scrollRef = useRef<ScrollView>(null);
   const chipWidth = computeChipWidth(presets, fontScale, size?.width);
+  const chipPitch = chipWidth + CHIP_GAP;
 
-  const scrollToSelection = () => {
+  const revealSelectedChip = () => {
     if (!selectedPreset || !size) return;
-    const precedingCount = chipWidth < size.width / 2 ? 1 : 0;
-    const firstIndex = Math.max(
-      presets.indexOf(selectedPreset) - precedingCount,
-      0,
-    );
-    scrollRef.current?.scrollTo({
-      x: firstIndex * (chipWidth + CHIP_GAP),
-      animated: false,
-    });
+    const index = presets.indexOf(selectedPreset);
+    const visibleCount = Math.round(size.width / chipPitch);
+    if (index < visibleCount) return;
+    const firstIndex = index - Math.floor(visibleCount / 2);
+    scrollRef.current?.scrollTo({ x: firstIndex * chipPitch, animated: false });
   };
 
   return (
@@ -75,8 +72,8 @@ export const PresetChips = ({
         horizontal
         keyboardShouldPersistTaps="always"
         showsHorizontalScrollIndicator={false}
-        snapToInterval={chipWidth + CHIP_GAP}
-        onContentSizeChange={scrollToSelection}
+        snapToInterval={chipPitch}
+        onContentSizeChange={revealSelectedChip}
         className="-mr-4"
       >
         <View className="flex-row pr-4" style={{ gap: CHIP_GAP }}>
