@@ -40,6 +40,7 @@ const openSettings = async () => {
 
 describe('More', () => {
   it.each([
+    'Saved shots',
     'Camera profiles',
     'Recipes',
     'Glossary',

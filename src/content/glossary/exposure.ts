@@ -27,7 +27,7 @@ export const EXPOSURE_ENTRIES = {
   },
   clipping: {
     term: 'Clipping',
-    aliases: ['blown highlights'],
+    aliases: ['blown highlights', 'overexposed'],
     definition:
       'The loss of all detail where part of a picture reaches pure white or pure black. Editing cannot bring it back.',
     related: ['histogram', 'dynamic-range'],
@@ -98,6 +98,13 @@ export const EXPOSURE_ENTRIES = {
     definition:
       'A starting exposure for a high full moon: f/11 and a shutter speed of 1 divided by the ISO. The moon is sunlit rock, so it needs nearly daytime settings.',
     related: ['sunny-16-rule', 'full-moon'],
+  },
+  'manual-exposure': {
+    term: 'Manual exposure',
+    aliases: ['manual mode'],
+    definition:
+      'The camera mode, marked M, in which you set the aperture, shutter speed and ISO yourself. Turn Auto ISO off too, so that every frame matches.',
+    related: ['exposure', 'light-meter'],
   },
   'nd-filter': {
     term: 'ND filter',

@@ -1,4 +1,11 @@
 export const OPTICS_ENTRIES = {
+  autofocus: {
+    term: 'Autofocus',
+    aliases: ['AF', 'manual focus'],
+    definition:
+      'Focusing by the camera, which needs light and a clear edge. At night it often hunts, so focus once and switch to manual focus to hold that distance.',
+    related: ['infinity-focus', 'live-view'],
+  },
   'camera-profile': {
     term: 'Camera profile',
     definition:

@@ -145,6 +145,13 @@ export const POSITION_ENTRIES = {
       'A drawing of the sky for any place and time, which needs no camera. The crosshair in the middle marks the direction and altitude that you are looking at.',
     related: ['augmented-view', 'lens-frame', 'dial'],
   },
+  'time-scrubber': {
+    term: 'Time scrubber',
+    aliases: ['timeline'],
+    definition:
+      'The strip at the bottom of Plan and Sky that shows the light and the altitudes of the sun, moon and core. Drag it slowly to move by minutes, or quickly to move by hours.',
+    related: ['altitude', 'time-zone'],
+  },
   'time-zone': {
     term: 'Time zone',
     aliases: ['daylight saving', 'summer time'],

@@ -34,9 +34,9 @@ export const SUN_AND_MOON_ENTRIES = {
   },
   'dark-sky': {
     term: 'Dark sky',
-    aliases: ['astronomical darkness', 'dark window'],
+    aliases: ['astronomical darkness', 'dark window', 'starlight'],
     definition:
-      'The part of the night when the sun is more than 18° below the horizon and no twilight is left. Beyond about 48.5° north or south, the nights around midsummer never get this dark.',
+      'The part of the night when the sun is more than 18° below the horizon and no twilight is left, only starlight and any moon. Beyond about 48.5° north or south, the nights around midsummer never get this dark.',
     related: ['astronomical-twilight', 'visibility-window', 'light-pollution'],
   },
   earthshine: {
