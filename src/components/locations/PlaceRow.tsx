@@ -34,7 +34,7 @@ export const PlaceRow = memo(function PlaceRow({
 
   return (
     <View
-      className={`flex-row items-center rounded-xl border bg-panel pr-1 ${isActive ? 'border-accent' : 'border-transparent'}`}
+      className={`grow flex-row items-center rounded-xl border bg-panel pr-1 ${isActive ? 'border-accent' : 'border-transparent'}`}
     >
       <Pressable
         role="button"

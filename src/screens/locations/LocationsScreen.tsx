@@ -12,11 +12,11 @@ import { Page } from '@/components/Page';
 import { PageHeader } from '@/components/PageHeader';
 import { SearchField } from '@/components/SearchField';
 import { SectionHeader } from '@/components/SectionHeader';
+import { GpsDeniedBanner } from '@/screens/shared/GpsDeniedBanner';
 import { useServices } from '@/services';
 import { useGpsStore } from '@/stores/gps.store';
 import { placesStore } from '@/stores/places.store';
 
-import { GpsDeniedBanner } from '../shared/GpsDeniedBanner';
 import { CurrentPositionRow } from './CurrentPositionRow';
 import { PlaceList } from './PlaceList';
 

@@ -6,21 +6,21 @@ import { PageScroll } from '@/components/PageScroll';
 import { useActiveLocation } from '@/hooks/useActiveLocation';
 import { usePageInsets } from '@/hooks/usePageInsets';
 import { useWindowLayout } from '@/hooks/useWindowLayout';
+import { MapField, useIsMapAvailable } from '@/screens/shared/MapField';
 
-import { MapField, useIsMapAvailable } from '../shared/MapField';
-
-const MAP_HEIGHT = 220;
-const SHORT_WINDOW_MAP_HEIGHT = 150;
-const MAX_SIDE_MAP_HEIGHT = 700;
+const MIN_MAP_HEIGHT = 150;
 /** The page header and the padding below the content. */
-const RESERVED_HEIGHT = 80;
+const PAGE_CHROME_HEIGHT = 80;
+const FIELDS_HEIGHT = 460;
 
+/** The map takes the height that the rest of the page leaves. */
 const useMapHeight = (isBeside: boolean): number => {
   const { height } = useWindowDimensions();
-  const { isShort } = useWindowLayout();
   const { top, bottom } = usePageInsets();
-  if (!isBeside) return isShort ? SHORT_WINDOW_MAP_HEIGHT : MAP_HEIGHT;
-  return Math.min(height - top - bottom - RESERVED_HEIGHT, MAX_SIDE_MAP_HEIGHT);
+  const contentHeight = height - top - bottom - PAGE_CHROME_HEIGHT;
+  return isBeside
+    ? contentHeight
+    : Math.max(contentHeight - FIELDS_HEIGHT, MIN_MAP_HEIGHT);
 };
 
 interface MapLayoutProps {
@@ -29,11 +29,11 @@ interface MapLayoutProps {
   children: ReactNode;
 }
 
-/** Puts the map above the fields or, in a wide window, beside them. */
+/** Puts the map above the fields or, in a wide landscape window, beside them. */
 export const MapLayout = ({ marker, onPick, children }: MapLayoutProps) => {
   const activeLocation = useActiveLocation();
-  const { isWide } = useWindowLayout();
-  const isBeside = useIsMapAvailable() && isWide;
+  const { isWide, isLandscape } = useWindowLayout();
+  const isBeside = useIsMapAvailable() && isWide && isLandscape;
   const mapHeight = useMapHeight(isBeside);
 
   return (
