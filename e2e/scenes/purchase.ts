@@ -76,6 +76,18 @@ export const scenes: Scene[] = [
   },
   { name: 'purchase-nothing-to-restore', path, prepare: pressRestore },
   {
+    name: 'purchase-settings-restoring',
+    path: '/more/settings',
+    scenario: { storeStatus: 'delayed' },
+    prepare: pressRestore,
+  },
+  {
+    name: 'purchase-settings-nothing-to-restore',
+    path: '/more/settings',
+    prepare: pressRestore,
+    variants: ['small', 'red'],
+  },
+  {
     name: 'purchase-ad',
     places: [BALANCED_ROCK],
     prepare: scrollToEnd,

@@ -8,6 +8,7 @@ import {
   clearFailure,
   endRequest,
   type RequestFailure,
+  selectNotice,
   setPaymentPending,
   startRequest,
   usePurchaseStore,
@@ -94,3 +95,22 @@ export const restorePurchase = ({
       return 'restoreFailed';
     }
   });
+
+/** For a screen without a `PurchaseNotice`: reports a failure in a toast. */
+export const restorePurchaseWithToast = async (
+  services: Services,
+): Promise<void> => {
+  await restorePurchase(services);
+  const notice = selectNotice(usePurchaseStore.getState());
+  if (!notice) return;
+
+  clearFailure();
+  showToast({
+    kind: 'info',
+    message: i18n.t(`purchase.notices.${notice}`),
+    action: {
+      label: i18n.t('common.retry'),
+      onPress: () => restorePurchaseWithToast(services),
+    },
+  });
+};

@@ -24,6 +24,10 @@ export const usePurchaseStore = create<PurchaseState>(() => ({
   isPaymentPending: false,
 }));
 
+/** A pending payment outranks a failure: it explains an empty restore. */
+export const selectNotice = ({ isPaymentPending, failure }: PurchaseState) =>
+  isPaymentPending ? 'pending' : failure;
+
 export const startRequest = (activeRequest: BillingRequest): void =>
   usePurchaseStore.setState({ activeRequest, failure: null });
 

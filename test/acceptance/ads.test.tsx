@@ -21,8 +21,9 @@ import {
   renderRemoveAds,
 } from '../purchase';
 
-const TABS_WITH_ADS = ['Plan', 'Tools', 'More'];
-const RESTORE_PATHS = [REMOVE_ADS_PATH];
+const TABS_WITH_ADS = ['Plan', 'Calendar', 'Tools', 'More'];
+const SETTINGS_PATH = '/more/settings';
+const RESTORE_PATHS = [REMOVE_ADS_PATH, SETTINGS_PATH];
 
 describe('ads', () => {
   it.each(TABS_WITH_ADS)('show on %s until the purchase', async (tabName) => {
@@ -150,5 +151,42 @@ describe.each(RESTORE_PATHS)('Restore purchase at %s', (path) => {
     await pressButton('Restore purchase');
     await advanceTime(BILLING_TIMEOUT_MS);
     expect(screen.getByText(/^Restoring did not finish/)).toBeOnTheScreen();
+  });
+});
+
+describe('a failed restore', () => {
+  it('can be retried from Settings', async () => {
+    const { changeScenario } = await renderApp({
+      path: SETTINGS_PATH,
+      scenario: {
+        accountEntitlement: 'owned',
+        isAccountSynced: false,
+        storeStatus: 'unavailable',
+      },
+    });
+    await pressButton('Restore purchase');
+    await changeScenario({ storeStatus: 'available' });
+    await pressButton('Try again');
+    await expectPlanWithoutAd();
+  });
+
+  it.each([
+    [{ accountEntitlement: 'none' }, /^Nothing to restore/, 0],
+    [{ storeStatus: 'unavailable' }, /^Restoring did not finish/, 0],
+    [
+      { storeStatus: 'delayed' },
+      /^Restoring did not finish/,
+      BILLING_TIMEOUT_MS,
+    ],
+  ])('with %j does not bring ads back', async (scenario, expected, delayMs) => {
+    await renderApp({
+      path: SETTINGS_PATH,
+      settings: { adsRemoved: true },
+      scenario,
+    });
+    await pressButton('Restore purchase');
+    await advanceTime(delayMs);
+    expect(screen.getByText(expected)).toBeOnTheScreen();
+    await expectPlanWithoutAd();
   });
 });

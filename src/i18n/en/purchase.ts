@@ -44,15 +44,13 @@ export const purchase = {
       'The purchase did not go through. Check your connection and payment method, then try again.',
     timedOut:
       'The store did not answer in time. Try again: you cannot be charged twice.',
-    nothingToRestore:
-      'Nothing to restore. If you have paid, sign in to the store with the account you used.',
-    restoreFailed:
-      'Restoring did not finish. Check that you are signed in to the store, then try again.',
+    nothingToRestore: 'Nothing to restore for this store account.',
+    restoreFailed: 'Restoring did not finish. Check your store sign-in.',
     restoreOffline: 'Connect to restore your purchase.',
   },
   settings: {
     title: 'Purchase',
-    hint: 'Already paid to remove ads? Get it back here.',
-    owned: 'Ads are removed on this device.',
+    hint: 'If you have already paid to remove ads',
+    owned: 'Ads are removed on this device',
   },
 } as const;

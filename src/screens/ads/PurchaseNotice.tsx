@@ -2,7 +2,11 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/Banner';
-import { clearFailure, usePurchaseStore } from '@/stores/purchase.store';
+import {
+  clearFailure,
+  selectNotice,
+  usePurchaseStore,
+} from '@/stores/purchase.store';
 
 const ICON_PROPS = {
   pending: { icon: 'clock-outline', iconColor: 'warning' },
@@ -17,9 +21,7 @@ const ICON_PROPS = {
 /** Explains a pending payment, or the latest failure until its screen closes. */
 export const PurchaseNotice = () => {
   const { t } = useTranslation();
-  const notice = usePurchaseStore(({ isPaymentPending, failure }) =>
-    isPaymentPending ? 'pending' : failure,
-  );
+  const notice = usePurchaseStore(selectNotice);
 
   useEffect(() => clearFailure, []);
 

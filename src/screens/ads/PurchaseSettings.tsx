@@ -1,15 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { restorePurchase } from '@/actions/purchase';
+import { restorePurchaseWithToast } from '@/actions/purchase';
 import { ListRow } from '@/components/ListRow';
 import { SectionHeader } from '@/components/SectionHeader';
 import { Spinner } from '@/components/Spinner';
 import { useServices } from '@/services';
 import { usePurchaseStore } from '@/stores/purchase.store';
 import { settingsStore } from '@/stores/settings.store';
-
-import { PurchaseNotice } from './PurchaseNotice';
 
 /** The purchase section of the Settings screen. */
 export const PurchaseSettings = () => {
@@ -23,7 +21,6 @@ export const PurchaseSettings = () => {
   return (
     <View className="gap-2.5">
       <SectionHeader title={t('purchase.settings.title')} />
-      <PurchaseNotice />
       <ListRow
         icon="restore"
         title={t('purchase.restore')}
@@ -38,7 +35,7 @@ export const PurchaseSettings = () => {
             </View>
           )
         }
-        onPress={() => restorePurchase(services)}
+        onPress={() => restorePurchaseWithToast(services)}
       />
     </View>
   );
