@@ -120,7 +120,21 @@ const expandWatchSizes = (scene: Scene): Scene[] =>
     device: `${size}Watch`,
   }));
 
-export const scenes: Scene[] = [
+const watchScenes = [
   { name: 'watch-never-synced' },
   ...GLANCE_STATES.flatMap(createPageScenes),
 ].flatMap(expandWatchSizes);
+
+const phoneScenes = (
+  ['connected', 'disconnected', 'unavailable', 'failing'] as const
+).map((watchConnection): Scene => ({
+  name: `settings-watch-${watchConnection}`,
+  path: '/more/settings',
+  places: [BALANCED_ROCK],
+  scenario: { watchConnection },
+  variants: watchConnection === 'connected' ? ['small', 'red'] : [],
+  prepare: (page) =>
+    page.getByRole('button', { name: 'Sync now' }).scrollIntoViewIfNeeded(),
+}));
+
+export const scenes: Scene[] = [...watchScenes, ...phoneScenes];

@@ -1,7 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
+import { WATCH_SYNC_TIMEOUT_MS } from '@/actions/watch-sync';
+
 import { BALANCED_ROCK } from '../../dev/sample-places';
-import { pressElement, renderApp } from '../app';
+import { advanceTime, pressButton, pressElement, renderApp } from '../app';
 import { renderWatchApp } from '../watch-app';
 
 const renderPhone = (options = {}) =>
@@ -9,6 +11,9 @@ const renderPhone = (options = {}) =>
 
 const getSentPayload = (phone) =>
   JSON.parse(phone.getScenario().watchPayloadText).data.payload;
+
+const toggleRedMode = () =>
+  pressElement(screen.getByRole('switch', { name: 'Red mode' }));
 
 const resumePhone = async (phone, changes = {}) => {
   await phone.changeScenario({ isForeground: false });
@@ -37,7 +42,7 @@ describe('watch sync on the phone', () => {
   it('sends a change of red mode', async () => {
     const phone = await renderPhone();
 
-    await pressElement(screen.getByRole('switch', { name: 'Red mode' }));
+    await toggleRedMode();
 
     expect(getSentPayload(phone).isRedMode).toBe(true);
   });
@@ -84,6 +89,23 @@ describe('watch sync on the phone', () => {
     },
   );
 
+  it('keeps the latest payload if an earlier sync resumes late', async () => {
+    const phone = await renderPhone();
+    let resolveAvailability;
+    jest
+      .spyOn(phone.services.watchSync, 'isAvailable')
+      .mockReturnValueOnce(
+        new Promise((resolve) => (resolveAvailability = resolve)),
+      );
+    await toggleRedMode();
+    await toggleRedMode();
+
+    resolveAvailability(true);
+    await advanceTime();
+
+    expect(getSentPayload(phone).isRedMode).toBe(false);
+  });
+
   it('sends nothing without a location', async () => {
     const phone = await renderPhone({
       places: [],
@@ -97,6 +119,47 @@ describe('watch sync on the phone', () => {
     const phone = await renderPhone({ scenario: { isWatchSupported: false } });
 
     expect(phone.getScenario().watchSendCount).toBe(0);
+  });
+});
+
+describe('the watch status in Settings', () => {
+  const renderSettings = (scenario) =>
+    renderApp({ path: '/more/settings', scenario });
+
+  it.each([
+    ['Sent to Pixel Watch', { watchConnection: 'connected' }],
+    ['No watch connected', { watchConnection: 'disconnected' }],
+    ['No watch set up', { watchConnection: 'unavailable' }],
+    ['Could not sync', { watchConnection: 'failing' }],
+    ['Syncing…', { watchConnection: 'unresponsive' }],
+    ['Nothing to send yet', { locationPermission: 'denied' }],
+  ])('reads "%s" for %j', async (title, scenario) => {
+    await renderSettings(scenario);
+
+    expect(screen.getByText(title)).toBeOnTheScreen();
+  });
+
+  it('reports a timeout', async () => {
+    await renderSettings({ watchConnection: 'unresponsive' });
+
+    await advanceTime(WATCH_SYNC_TIMEOUT_MS);
+
+    expect(screen.getByText('Could not sync')).toBeOnTheScreen();
+  });
+
+  it('resends an unchanged payload on "Sync now"', async () => {
+    const phone = await renderSettings();
+
+    await pressButton('Sync now');
+
+    expect(phone.getScenario().watchSendCount).toBe(2);
+  });
+
+  it('is absent on an iPhone', async () => {
+    await renderSettings({ isWatchSupported: false });
+
+    expect(screen).toHavePathname('/more/settings');
+    expect(screen.queryByText('Wear OS watch')).toBeNull();
   });
 });
 
