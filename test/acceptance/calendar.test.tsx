@@ -9,6 +9,7 @@ import { replacePlace } from '@/stores/places.store';
 
 import { AMMERSEE, BALANCED_ROCK, SVALBARD } from '../../dev/sample-places';
 import { advanceTime, pressButton, renderApp, TABLET } from '../app';
+import { queryAd } from '../purchase';
 
 // Expected times and scores are PyEphem's, from test/fixtures/ephemeris.json.
 const renderMonth = (place, month, { scenario, ...options } = {}) =>
@@ -185,7 +186,7 @@ describe('Month', () => {
   it('shows an ad', async () => {
     await renderMonth(AMMERSEE, '2027-07');
 
-    expect(screen.getByText('Ad')).toBeOnTheScreen();
+    expect(queryAd()).toBeOnTheScreen();
   });
 
   it('marks sky events in the grid', async () => {
