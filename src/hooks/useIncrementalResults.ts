@@ -3,7 +3,7 @@ import { useEffect, useState } from 'react';
 /** Half a frame at 60 Hz, so that touch events run between slices. */
 const SLICE_DURATION_MS = 8;
 /** Rendering after every slice would take longer than the computation. */
-const RENDER_INTERVAL_MS = 100;
+const SLICES_PER_RENDER = 10;
 
 const NO_RESULTS: never[] = [];
 
@@ -27,7 +27,7 @@ export const useIncrementalResults = <Input, Result>(
   useEffect(() => {
     if (inputs.length === 0) return;
     const results: Result[] = [];
-    let nextRenderMs = 0;
+    let sliceIndex = 0;
 
     const runSlice = () => {
       const deadlineMs = performance.now() + SLICE_DURATION_MS;
@@ -37,10 +37,10 @@ export const useIncrementalResults = <Input, Result>(
       }
 
       const isComplete = results.length === inputs.length;
-      if (isComplete || performance.now() >= nextRenderMs) {
-        nextRenderMs = performance.now() + RENDER_INTERVAL_MS;
+      if (isComplete || sliceIndex % SLICES_PER_RENDER === 0) {
         setProgress({ inputs, computeResult, results: [...results] });
       }
+      sliceIndex += 1;
       if (!isComplete) timer = setTimeout(runSlice);
     };
 
