@@ -1,5 +1,7 @@
 import type { Page } from 'playwright-core';
 
+import { MAX_PLACE_COUNT } from '@/types/location';
+
 import {
   AMMERSEE,
   BALANCED_ROCK,
@@ -10,7 +12,6 @@ import {
   SVALBARD,
   THINGVELLIR,
 } from '../../dev/sample-places';
-import { MAX_PLACE_COUNT } from '../../src/types/location';
 import { pressButton, scrollToEnd } from '../app-page';
 import { ALL_VARIANTS, type Scene } from '../scene';
 

@@ -6,15 +6,16 @@ import {
   describeCoreVisibility,
   listNightFacts,
 } from '@/helpers/calendar/night-text';
-import { hasVisibleCore } from '@/helpers/calendar/ranking';
 import { getSkyEvents } from '@/helpers/calendar/sky-events';
-import { formatNoCoreReasons, type TimeFormat } from '@/helpers/format';
+import {
+  formatNoCoreReasons,
+  joinFacts,
+  type TimeFormat,
+} from '@/helpers/format';
 import { getNightTimeline } from '@/helpers/timeline';
-import { useWindowLayout } from '@/hooks/useWindowLayout';
 import type { NamedSite } from '@/types/location';
 
 import { AppText } from '../AppText';
-import { ScoreBadge } from '../ScoreBadge';
 import { ValueRow } from '../ValueRow';
 import { EventCard } from './EventCard';
 import { NightChart } from './NightChart';
@@ -24,30 +25,25 @@ interface NightDetailProps {
   site: NamedSite;
   date: string;
   timeFormat: TimeFormat;
+  isCompact: boolean;
 }
 
 export const NightDetail = memo(function NightDetail({
   site,
   date,
   timeFormat,
+  isCompact,
 }: NightDetailProps) {
-  const { isShort, isNarrow } = useWindowLayout();
   const night = getNight(site, date);
   return (
     <View testID="night-detail" className="gap-3">
-      <View>
-        <AppText variant={isShort || isNarrow ? 'heading' : 'title'}>
+      <View className="gap-0.5">
+        <AppText variant={isCompact ? 'heading' : 'title'}>
           {describeCoreVisibility(night)}
         </AppText>
-        <View className="flex-row items-center gap-2">
-          <AppText color="muted" className="flex-1">
-            {site.name}
-          </AppText>
-          <ScoreBadge night={night} />
-        </View>
-        {!hasVisibleCore(night) && (
-          <AppText color="secondary">{formatNoCoreReasons(night)}</AppText>
-        )}
+        <AppText color="muted">
+          {joinFacts(site.name, formatNoCoreReasons(night))}
+        </AppText>
       </View>
       <NightChart
         timeline={getNightTimeline(site, date)}

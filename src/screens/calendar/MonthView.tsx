@@ -70,6 +70,7 @@ export const MonthView = ({
   };
   const renderDate = (date: string) => (
     <NightCell
+      key={date}
       site={location}
       date={date}
       isToday={date === todayDate}

@@ -7,7 +7,9 @@ import { openPlanAt } from '@/actions/navigation';
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { NightDetail } from '@/components/calendar/NightDetail';
+import { ScoreBadge } from '@/components/ScoreBadge';
 import { Sheet } from '@/components/Sheet';
+import { getNight } from '@/helpers/almanac';
 import { findPlanInstantMs } from '@/helpers/calendar/plan-instant';
 import { formatCompactDate } from '@/helpers/format';
 import { useTimeFormat } from '@/hooks/usePreferences';
@@ -34,7 +36,7 @@ export const NightPanel = ({
   onCloseSheet,
 }: NightPanelProps) => {
   const { t } = useTranslation();
-  const { isWide } = useWindowLayout();
+  const { isWide, isShort, isNarrow } = useWindowLayout();
   const { todayDate } = useCurrentDates(site);
   const timeFormat = useTimeFormat(site.timezone);
   const isPlanRequested = useRef(false);
@@ -53,9 +55,12 @@ export const NightPanel = ({
     isPlanRequested.current = false;
   };
 
-  const title = t('calendar.night.title', {
-    date: formatCompactDate(date, todayDate),
-  });
+  const isCompact = isShort || isNarrow;
+  const dateText = formatCompactDate(date, todayDate);
+  const title = isCompact
+    ? dateText
+    : t('calendar.night.title', { date: dateText });
+  const scoreBadge = <ScoreBadge night={getNight(site, date)} />;
   const content = (
     <>
       {/* The margin moves inside, because the chart's edge labels overhang. */}
@@ -64,7 +69,12 @@ export const NightPanel = ({
         className="-mx-4 grow-0"
         contentContainerClassName="px-4"
       >
-        <NightDetail site={site} date={date} timeFormat={timeFormat} />
+        <NightDetail
+          site={site}
+          date={date}
+          timeFormat={timeFormat}
+          isCompact={isCompact}
+        />
       </ScrollView>
       <Button
         label={t('calendar.night.plan')}
@@ -76,9 +86,12 @@ export const NightPanel = ({
   if (isWide) {
     return (
       <View className="my-2 shrink gap-2.5 rounded-xl bg-panel px-4 py-3">
-        <AppText role="heading" variant="heading">
-          {title}
-        </AppText>
+        <View className="flex-row items-center gap-2">
+          <AppText role="heading" variant="heading" className="flex-1">
+            {title}
+          </AppText>
+          {scoreBadge}
+        </View>
         {content}
       </View>
     );
@@ -87,6 +100,7 @@ export const NightPanel = ({
     <Sheet
       isOpen={isSheetOpen}
       title={title}
+      accessory={scoreBadge}
       isScrollable={false}
       onClose={onCloseSheet}
       onHidden={handleSheetHidden}

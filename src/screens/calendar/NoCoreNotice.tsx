@@ -32,8 +32,12 @@ export const NoCoreNotice = ({
   onSelect,
 }: NoCoreNoticeProps) => {
   const { t } = useTranslation();
+  const isCoreTooLow = outlook.noCoreReasons.includes('coreTooLow');
   const { results: followingNights, isComplete } = useIncrementalResults(
-    useMemo(() => listFollowingDates(month), [month]),
+    useMemo(
+      () => (isCoreTooLow ? [] : listFollowingDates(month)),
+      [isCoreTooLow, month],
+    ),
     useCallback((date: string) => getDatedNight(site, date), [site]),
   );
   const nextCoreNight = followingNights.find(hasVisibleCore);
