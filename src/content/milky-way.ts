@@ -65,12 +65,12 @@ export const MILKY_WAY_ROWS: MilkyWayRow[] = [
 
   // Detail around the core
   ['dust', 1, 4.2, 2.8, 1.6, 20, 0.66], // Pipe Nebula
-  ['dust', 358, 6, 4, 0.9, -35, 0.6],
-  ['dust', 3.8, 7, 4.6, 1.7, 55, 0.48], // Dark Horse
-  ['dust', 356, 13, 7, 1.3, -62, 0.42], // Rho Ophiuchi streamer
-  ['dust', 8.5, -2.6, 4.6, 1.3, -48, 0.4],
-  ['dust', 353.5, -2.4, 4.4, 1.3, 52, 0.38],
-  ['dust', 20.5, -1, 4.5, 1.3, -35, 0.36],
+  ['dust', 358, 6, 4, 1.2, -35, 0.46],
+  ['dust', 3.8, 7, 4.6, 2.6, 55, 0.4], // Dark Horse
+  ['dust', 356, 13, 7, 1.7, -62, 0.32], // Rho Ophiuchi streamer
+  ['dust', 8.5, -2.6, 4.6, 2, -48, 0.3],
+  ['dust', 353.5, -2.4, 4.4, 2.1, 52, 0.28],
+  ['dust', 20.5, -1, 4.5, 2, -35, 0.28],
   ['starCloud', 12.4, -0.9, 2.4, 1.2, 8, 0.66], // Small Sagittarius
   ['starCloud', 1.8, -3.4, 3.8, 2.2, 15, 0.6],
   ['starCloud', 355.8, -4.5, 2.6, 1.9, 0, 0.42], // Ptolemy Cluster

@@ -3,12 +3,12 @@ import { useTranslation } from 'react-i18next';
 import type { TimeFormat } from '@/helpers/format';
 import { describeBodies } from '@/helpers/sky/descriptions';
 import { projectScene } from '@/helpers/sky/frame';
-import { createPreviewView } from '@/helpers/sky/preview-view';
 import {
   createSkyScene,
   getFacingDirection,
   selectSubject,
 } from '@/helpers/sky/scene';
+import { createPreviewView } from '@/helpers/sky/views';
 import type { Site } from '@/types/location';
 
 import { Figure } from '../Figure';

@@ -14,8 +14,8 @@ import { createDotPath, createLinePath, movePoint } from './svg-path';
 
 const SEGMENT_ANGLE_RAD = (2 * Math.PI * ARC_STEP_MS) / DAY_MS;
 
-/** At shorter focal lengths only even hours are labelled. */
-const MIN_HOURLY_LABEL_FOCAL_LENGTH_PX = 170;
+/** At shorter focal lengths the dots are smaller and only even hours are labelled. */
+const MAX_COMPACT_FOCAL_LENGTH_PX = 170;
 
 /** Solid, dashed and dotted, so that the arcs differ without colour. */
 const DASH_PATTERNS = {
@@ -28,6 +28,7 @@ export interface ProjectedArc {
   body: Body;
   path: string;
   hourDotsPath: string;
+  hourDotDiameter: number;
   /** Each label belongs on the side of `point` that `sideAngleRad` points to. */
   hourLabels: { point: Point; sideAngleRad: number; text: string }[];
 }
@@ -62,8 +63,7 @@ export const projectArc = (
   sceneBody: SceneBody,
   view: SkyView,
 ): ProjectedArc => {
-  const hourStep =
-    view.focalLengthPx < MIN_HOURLY_LABEL_FOCAL_LENGTH_PX ? 2 : 1;
+  const isCompact = view.focalLengthPx < MAX_COMPACT_FOCAL_LENGTH_PX;
   const hourLabels: ProjectedArc['hourLabels'] = [];
   let hourDotsPath = '';
   for (const { direction, labelSide, hour, label } of sceneBody.arc.hourMarks) {
@@ -71,10 +71,15 @@ export const projectArc = (
     const side = point && projectDirection(labelSide, view);
     if (!point || !side) continue;
     hourDotsPath += createDotPath(point);
-    if (hour % hourStep !== 0) continue;
+    if (isCompact && hour % 2 === 1) continue;
     const sideAngleRad = Math.atan2(side.y - point.y, side.x - point.x);
     hourLabels.push({ point, sideAngleRad, text: label });
   }
-  const path = createArcPath(sceneBody, view);
-  return { body: sceneBody.body, path, hourDotsPath, hourLabels };
+  return {
+    body: sceneBody.body,
+    path: createArcPath(sceneBody, view),
+    hourDotsPath,
+    hourDotDiameter: isCompact ? 4 : 5.5,
+    hourLabels,
+  };
 };

@@ -16,15 +16,18 @@ import {
   type MoonAppearance,
   projectMarker,
 } from './markers';
-import type { Rectangle, SkyView } from './projection';
-import { selectSubject, type SkyScene } from './scene';
+import type { Point, Rectangle, SkyView } from './projection';
+import { listBodiesByPriority, type SkyScene } from './scene';
 import { projectNamedStars, projectStars, type StarBatch } from './stars';
 
-/** Over the camera image the band shows where it is, even when it is invisible. */
-const MIN_CAMERA_MILKY_WAY_OPACITY = 0.55;
+/** Over the camera image the band shows where it is, day or night, and hides nothing. */
+const CAMERA_MILKY_WAY_OPACITY = 0.6;
 
-/** A preview shows only the subject's arc, and names nothing. */
-export type FrameStyle = 'preview' | 'map' | 'camera';
+/**
+ * A `preview` shows only the subject's arc and names nothing. An `alignment`
+ * leaves out whatever could be mistaken for the real target or could hide it.
+ */
+export type FrameStyle = 'preview' | 'map' | 'camera' | 'alignment';
 
 /** Everything that one drawing of the sky needs, in screen coordinates. */
 export interface SkyFrame {
@@ -42,14 +45,16 @@ export interface SkyFrame {
   labels: SkyLabel[];
 }
 
-const projectGlows = (scene: SkyScene, view: SkyView, style: FrameStyle) => {
-  const { milkyWayOpacity } = scene.lighting;
-  if (style === 'camera') {
-    const opacity = Math.max(milkyWayOpacity, MIN_CAMERA_MILKY_WAY_OPACITY);
-    return projectMilkyWay(scene, view, opacity);
-  }
+export const projectGlows = (
+  scene: SkyScene,
+  view: SkyView,
+  style: FrameStyle,
+) => {
+  if (style === 'alignment') return [];
+  if (style === 'camera')
+    return projectMilkyWay(scene, view, CAMERA_MILKY_WAY_OPACITY);
   return [
-    ...projectMilkyWay(scene, view, milkyWayOpacity),
+    ...projectMilkyWay(scene, view, scene.lighting.milkyWayOpacity),
     ...projectTwilightGlow(scene, view),
   ];
 };
@@ -61,27 +66,25 @@ const computeSunwardFraction = ({ bodies }: SkyScene, view: SkyView) => {
 
 /**
  * Projects the directions that `scene` holds, and runs no ephemeris. Labels
- * stay within `labelArea`.
+ * stay within `labelArea` and clear of `reservedPoints`.
  */
 export const projectScene = (
   scene: SkyScene,
   view: SkyView,
   style: FrameStyle,
   labelArea: Rectangle = { x: 0, y: 0, width: view.width, height: view.height },
+  reservedPoints: Point[] = [],
 ): SkyFrame => {
   const isPreview = style === 'preview';
-  const subject = selectSubject(scene);
-  const bodies = [
-    subject,
-    ...Object.values(scene.bodies).filter((body) => body !== subject),
-  ];
-  const arcs = (isPreview ? [subject] : bodies).map((body) =>
+  const isAlignment = style === 'alignment';
+  const bodies = isAlignment ? [] : listBodiesByPriority(scene);
+  const arcs = (isPreview ? bodies.slice(0, 1) : bodies).map((body) =>
     projectArc(body, view),
   );
   const markers = Object.values(scene.bodies)
     .filter(({ isUp }) => isUp || !isPreview)
     .flatMap((body) => projectMarker(body, view));
-  const stars = isPreview ? [] : projectNamedStars(scene, view);
+  const stars = isPreview || isAlignment ? [] : projectNamedStars(scene, view);
   const horizon = projectHorizon(view);
   const { compassLabels } = horizon;
 
@@ -92,12 +95,12 @@ export const projectScene = (
     sunwardFraction: computeSunwardFraction(scene, view),
     horizon,
     glows: projectGlows(scene, view, style),
-    starBatches: projectStars(scene, view),
+    starBatches: isAlignment ? [] : projectStars(scene, view),
     arcs,
     markers,
     moon: computeMoonAppearance(scene, view),
     labels: layOutLabels(
-      { markers, arcs, stars, compassLabels },
+      { markers, arcs, stars, compassLabels, reservedPoints },
       labelArea,
       !isPreview,
     ),

@@ -85,6 +85,7 @@ const projectGlow = (
   view: SkyView,
   strength: number,
 ): ProjectedGlow[] => {
+  if (strength === 0) return [];
   // An ellipse fades out before its centre passes behind the camera.
   const depth = computeDotProduct(glow.center, view.forward) + view.eyeDistance;
   const opacity = glow.opacity * strength * computeRamp(depth, 0.1, 0.35);
@@ -116,12 +117,11 @@ export const projectMilkyWay = (
   opacity: number,
 ): ProjectedGlow[] => {
   const galacticView = transformView(view, scene.galacticAxes);
-  return MILKY_WAY_GLOWS.filter(
-    ({ center, radiusSine }) =>
-      computeDotProduct(center, galacticView.zenith) > -radiusSine,
-  )
-    .flatMap((glow) => projectGlow(glow, galacticView, opacity))
-    .slice(0, MAX_MILKY_WAY_GLOW_COUNT);
+  return MILKY_WAY_GLOWS.flatMap((glow) => {
+    const altitudeSine = computeDotProduct(glow.center, galacticView.zenith);
+    const horizonFade = computeRamp(altitudeSine, -glow.radiusSine, 0);
+    return projectGlow(glow, galacticView, opacity * horizonFade);
+  }).slice(0, MAX_MILKY_WAY_GLOW_COUNT);
 };
 
 /** Returns the glow on the horizon at the sun's azimuth, if it is in view. */

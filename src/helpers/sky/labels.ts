@@ -8,6 +8,9 @@ import type { Point, Rectangle } from './projection';
 const MAX_LABEL_COUNT = 14;
 const BODY_LABEL_GAP = 22;
 const SMALL_LABEL_GAP = 6;
+const POINT_CLEARANCE = { width: 26, height: 26 };
+/** Wide enough to reserve the whole axis between compass labels. */
+const COMPASS_CLEARANCE = { width: 160, height: 26 };
 
 export const BODY_LABEL_HEIGHT = 26;
 export const SMALL_LABEL_HEIGHT = 16;
@@ -31,6 +34,8 @@ interface LabelSources {
   stars: { name: string; point: Point }[];
   /** Text that is already on screen. */
   compassLabels: Point[];
+  /** The centres of other small things to keep clear of. */
+  reservedPoints: Point[];
 }
 
 export const containsPoint = (area: Rectangle, { x, y }: Point): boolean =>
@@ -67,7 +72,7 @@ const createSmallLabel = (
   kind: SkyLabel['kind'],
   text: string,
   { x, y }: Point,
-  sideAngleRad = Math.PI / 2,
+  sideAngleRad = -Math.PI / 2,
 ): SkyLabel => {
   const width = text.length * 6 + 10;
   const height = SMALL_LABEL_HEIGHT;
@@ -87,7 +92,7 @@ const createSmallLabel = (
  * covering anything.
  */
 export const layOutLabels = (
-  { markers, arcs, stars, compassLabels }: LabelSources,
+  { markers, arcs, stars, compassLabels, reservedPoints }: LabelSources,
   area: Rectangle,
   hasMarkerLabels: boolean,
 ): SkyLabel[] => {
@@ -98,7 +103,8 @@ export const layOutLabels = (
       width: 2 * radius,
       height: 2 * radius,
     })),
-    ...compassLabels.map(({ x, y }) => ({ x, y, width: 160, height: 26 })),
+    ...compassLabels.map(({ x, y }) => ({ x, y, ...COMPASS_CLEARANCE })),
+    ...reservedPoints.map(({ x, y }) => ({ x, y, ...POINT_CLEARANCE })),
   ];
   const labels: SkyLabel[] = [];
   const isFree = (label: SkyLabel) =>
@@ -110,10 +116,8 @@ export const layOutLabels = (
   for (const marker of hasMarkerLabels ? markers : []) {
     if (!containsPoint(area, marker)) continue;
     const label = createMarkerLabel(marker, area);
-    // Near a conjunction, the second label takes the marker's other side.
-    labels.push(
-      isFree(label) ? label : { ...label, y: 2 * marker.y - label.y },
-    );
+    const flipped = { ...label, y: 2 * marker.y - label.y };
+    labels.push([label, flipped].find(isFree) ?? label);
   }
 
   const [subjectHours = [], ...otherHours] = arcs.map(({ body, hourLabels }) =>

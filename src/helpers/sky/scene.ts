@@ -121,3 +121,8 @@ export const getFacingDirection = ({
     );
   return toHorizontalCoordinates(nearest);
 };
+
+/** Returns the subject, then the other bodies. */
+export const listBodiesByPriority = (scene: SkyScene): SceneBody[] => [
+  ...new Set([selectSubject(scene), ...Object.values(scene.bodies)]),
+];

@@ -15,6 +15,7 @@ import { createDotPath } from './svg-path';
 
 /** A star reaches full opacity this far above the limiting magnitude. */
 const FADE_MAGNITUDE_RANGE = 3;
+const MIN_VISIBLE_OPACITY = 0.25;
 /** At shorter focal lengths the stars crowd, so they are drawn smaller and fewer. */
 const FULL_DETAIL_FOCAL_LENGTH_PX = 420;
 
@@ -89,7 +90,9 @@ export const projectStars = (scene: SkyScene, view: SkyView): StarBatch[] => {
       0,
       FADE_MAGNITUDE_RANGE,
     );
-    const path = opacity > 0 && createStarPath(directions, equatorialView);
+    const path =
+      opacity >= MIN_VISIBLE_OPACITY &&
+      createStarPath(directions, equatorialView);
     if (!path) return [];
     const diameter = 7 * 0.72 ** maxMagnitude * (0.6 + 0.4 * detail);
     const hasHalo = maxMagnitude < 2;

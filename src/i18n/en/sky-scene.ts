@@ -6,6 +6,7 @@ export const skyScene = {
     preview: 'Drawing of the sky. {{bodies}}',
     map: 'Sky map. {{bodies}}',
     camera: 'Camera view. {{bodies}}',
+    alignment: 'Camera view for aligning the compass. {{bodies}}',
     dial: 'Compass dial. {{bodies}}',
   },
 } as const;

@@ -1,1 +1,77 @@
-export const sky = {} as const;
+export const sky = {
+  modes: { camera: 'Camera', map: 'Sky map', dial: 'Dial' },
+  distance: '{{distance}} away',
+  findShot: 'Find a shot here',
+  followSensors: 'Follow the phone',
+  showBody: 'Turn to {{name}}',
+  outOfView: '{{name}} is out of view',
+  compass: {
+    good: 'Compass',
+    unknown: 'Compass unchecked',
+    hint: 'Compass needs calibrating. Wave the phone in a figure of eight, away from metal.',
+  },
+  camera: {
+    introTitle: 'See it over the real landscape',
+    introMessage:
+      'Duskarc uses the camera to draw the sun, moon and Milky Way over what is in front of you. Nothing is recorded.',
+    continue: 'Continue',
+    useMap: 'Use the sky map',
+    denied: 'Camera access is off.',
+    grant: 'Grant camera',
+    unsupported: 'Augmented view not supported on this device.',
+    failed: 'The camera did not start.',
+  },
+  fieldOfView: {
+    toggle: 'Adjust field of view',
+    value: 'Field of view {{angle}}',
+    hint: 'Adjust if markers drift as you turn',
+    decrease: 'Narrower',
+    increase: 'Wider',
+    reset: 'Reset field of view',
+  },
+  alignment: {
+    start: 'Align the compass',
+    titles: {
+      sun: 'Drag the ring onto the sun’s image',
+      moon: 'Put the crosshair on the moon',
+      star: 'Put the crosshair on {{name}}',
+    },
+    location:
+      'Aim at the real one, not the ring. Look for it at {{direction}}.',
+    assumedPlace: 'With no GPS position, this works only at {{name}}.',
+    sunWarning:
+      'Watch the screen only. Never look at the sun: it can damage your eyes.',
+    noTargetTitle: 'Nothing to align on right now',
+    noTargetMessage:
+      'Try again when the sun, the moon or a bright star is out, and not straight overhead.',
+    confirm: 'Align',
+    done: 'Done',
+    next: 'Use {{name}}',
+    wrongTarget: 'The phone points too high or too low for that. Aim again.',
+    aligned: 'Compass aligned',
+    offset: 'Offset {{azimuth}}, {{altitude}}',
+    reset: 'Reset alignment',
+    wasReset: 'Alignment reset',
+  },
+  lens: {
+    toggle: 'Lens frame',
+    value: '{{focalLengthMm}}\u00a0mm',
+    wider: 'Wider lens',
+    longer: 'Longer lens',
+    portrait: 'Portrait frame',
+    edit: 'Change lens and camera',
+    focalLength: 'Focal length',
+    unit: 'mm',
+    outOfRange: 'Enter {{min}} to {{max}} mm.',
+    camera: 'Camera',
+    sensorSize: '{{width}} × {{height}}\u00a0mm',
+    fullFrame: 'Full frame assumed',
+    noProfile:
+      'You have no camera profile yet, so the frame is for a full-frame sensor (36 × 24\u00a0mm). Add your camera under More.',
+    apply: 'Show frame',
+  },
+  dial: {
+    facing: 'Facing {{bearing}}',
+    northUp: 'North is up',
+  },
+} as const;

@@ -1,3 +1,21 @@
-import { Page } from '@/components/Page';
+import { useTranslation } from 'react-i18next';
 
-export const SkyScreen = () => <Page>{null}</Page>;
+import { useActiveLocation } from '@/hooks/useActiveLocation';
+import { useHydration } from '@/hooks/useHydration';
+import { cameraProfilesStore } from '@/stores/camera-profiles.store';
+import { skyStore } from '@/stores/sky.store';
+
+import { NoLocationPage } from '../shared/NoLocationPage';
+import { LocationSky } from './LocationSky';
+
+export const SkyScreen = () => {
+  const { t } = useTranslation();
+  const location = useActiveLocation();
+  const isHydrated = [
+    useHydration(skyStore),
+    useHydration(cameraProfilesStore),
+  ].every(Boolean);
+
+  if (!location) return <NoLocationPage title={t('common.tabs.sky')} />;
+  return isHydrated && <LocationSky location={location} />;
+};

@@ -46,7 +46,7 @@ export const LabelLayer = ({ labels, darkness }: LabelLayerProps) => {
         )}
         color={palette.dark}
         width={SMALL_LABEL_HEIGHT}
-        opacity={0.62 - 0.3 * darkness}
+        opacity={0.76 - 0.24 * darkness}
       />
       <Stroke
         path={createPillsPath(labels.filter(({ kind }) => kind === 'marker'))}

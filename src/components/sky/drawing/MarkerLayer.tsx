@@ -26,6 +26,7 @@ export const MarkerLayer = ({
     if (body === 'moon' && !isHollow) {
       return <MoonDisc key={body} marker={marker} appearance={moon} />;
     }
+    const sunColor = isUp ? sunDisc : palette.sun;
     return (
       <Circle
         key={body}
@@ -33,7 +34,7 @@ export const MarkerLayer = ({
         cx={x}
         cy={y}
         r={radius}
-        fill={body === 'sun' && !isHollow ? sunDisc : 'none'}
+        fill={body === 'sun' && !isHollow ? sunColor : 'none'}
         fillOpacity={isUp ? 1 : 0.25}
         stroke={palette[body]}
         strokeWidth={body === 'core' ? 2 : 1.5}

@@ -27,19 +27,21 @@ interface SkyDrawingProps {
 /** Draws Plan's preview, the sky map and the overlay on the camera image. */
 export const SkyDrawing = ({ frame, children }: SkyDrawingProps) => {
   const palette = usePalette();
-  const { view, lighting, horizon, markers, moon } = frame;
-  const isOverlay = frame.style === 'camera';
+  const { style, view, lighting, horizon, markers, moon } = frame;
+  const isOverlay = style === 'camera' || style === 'alignment';
 
   return (
     <Svg width={view.width} height={view.height}>
-      <SkyGradient
-        frame={frame}
-        opacity={isOverlay ? CAMERA_NIGHT_OPACITY * lighting.darkness : 1}
-      />
+      {style !== 'alignment' && (
+        <SkyGradient
+          frame={frame}
+          opacity={isOverlay ? CAMERA_NIGHT_OPACITY * lighting.darkness : 1}
+        />
+      )}
       <GlowLayer glows={frame.glows} />
       <StarLayer batches={frame.starBatches} />
       {!isOverlay && <HaloLayer markers={markers} lighting={lighting} />}
-      <ArcLayer arcs={frame.arcs} />
+      <ArcLayer arcs={frame.arcs} isOutlined={isOverlay} />
       <MarkerLayer
         markers={markers.filter(({ isUp }) => isUp)}
         moon={moon}
