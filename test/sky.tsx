@@ -8,7 +8,7 @@ import {
 import { DEFAULT_SKY_SETTINGS } from '@/types/sky';
 
 import { AMMERSEE, BALANCED_ROCK } from '../dev/sample-places';
-import { advanceTime, layOutElement, renderApp } from './app';
+import { advanceTime, layOutElement, pressElement, renderApp } from './app';
 
 export const VIEWPORT = { width: 390, height: 650 };
 
@@ -79,3 +79,9 @@ export const dragSky = (testId, translationX, translationY) =>
 
 export const pinchMap = (scale) =>
   performGesture('map-pinch', { scale: 1 }, { scale });
+
+export const pressSwitch = (name) =>
+  pressElement(screen.getByRole('switch', { name }));
+
+export const expectText = (text) =>
+  expect(screen.getByText(text)).toBeOnTheScreen();

@@ -23,7 +23,7 @@ export const BadgeButton = ({
     aria-label={label}
     accessibilityHint={text}
     onPress={() => onPress()}
-    className="-my-2 max-w-[190px] py-2 active:opacity-70"
+    className="-my-2 max-w-[56%] py-2 active:opacity-70"
   >
     <View className="min-h-7 flex-row items-center gap-1 rounded-xl bg-translucent pl-3 pr-2">
       <AppText variant="captionStrong" numberOfLines={1} className="shrink">

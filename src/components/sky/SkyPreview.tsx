@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import type { Body } from '@/astronomy';
 import type { TimeFormat } from '@/helpers/format';
 import { describeBodies } from '@/helpers/sky/descriptions';
 import { projectScene } from '@/helpers/sky/frame';
@@ -19,18 +20,21 @@ interface SkyPreviewProps {
   instantMs: number;
   timeFormat: TimeFormat;
   height: number;
+  /** The body to face; by default the one that matters at `instantMs`. */
+  body?: Body;
 }
 
-/** The sky at `instantMs`, facing the body that matters then. */
+/** The sky at `instantMs`, with one body's arc and a compass axis. */
 export const SkyPreview = ({
   site,
   instantMs,
   timeFormat,
   height,
+  body,
 }: SkyPreviewProps) => {
   const { t } = useTranslation();
   const scene = createSkyScene(site, instantMs, timeFormat);
-  const subject = selectSubject(scene);
+  const subject = body ? scene.bodies[body] : selectSubject(scene);
 
   return (
     <Figure

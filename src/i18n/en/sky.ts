@@ -64,7 +64,6 @@ export const sky = {
     unit: 'mm',
     outOfRange: 'Enter {{min}} to {{max}} mm.',
     camera: 'Camera',
-    sensorSize: '{{width}} × {{height}}\u00a0mm',
     fullFrame: 'Full frame assumed',
     noProfile:
       'You have no camera profile yet, so the frame is for a full-frame sensor (36 × 24\u00a0mm). Add your camera under More.',

@@ -15,7 +15,7 @@ import { HeadingReadout, RotatingDial } from './RotatingDial';
 
 /** The heading and the list of bodies below the dial. */
 const DETAILS_HEIGHT = 160;
-const MIN_PORTRAIT_DIAMETER = 260;
+const MIN_PORTRAIT_DIAMETER = 250;
 
 const fitDiameter = ({ width, height }: Size, isLandscape: boolean): number =>
   isLandscape

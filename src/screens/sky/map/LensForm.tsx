@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { describeProfile } from '@/calculators/profile-form';
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { ListRow } from '@/components/ListRow';
@@ -52,18 +53,15 @@ export const LensForm = ({ onDone }: LensFormProps) => {
           {t('sky.lens.noProfile')}
         </AppText>
       )}
-      {profiles.map(({ id, name, sensorWmm, sensorHmm }) => (
+      {profiles.map((option) => (
         <ListRow
-          key={id}
+          key={option.id}
           icon="camera"
-          title={name}
-          subtitle={t('sky.lens.sensorSize', {
-            width: sensorWmm,
-            height: sensorHmm,
-          })}
-          isSelected={id === profile?.id}
-          trailingIcon={id === profile?.id ? 'check' : null}
-          onPress={() => changeLens({ cameraProfileId: id })}
+          title={option.name}
+          subtitle={describeProfile(option)}
+          isSelected={option === profile}
+          trailingIcon={option === profile ? 'check' : null}
+          onPress={() => changeLens({ cameraProfileId: option.id })}
         />
       ))}
       <Button label={t('sky.lens.apply')} onPress={submitForm} />
