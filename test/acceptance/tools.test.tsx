@@ -1,5 +1,5 @@
 import { act, screen, within } from '@testing-library/react-native';
-import { ScrollView } from 'react-native';
+import { Dimensions, ScrollView } from 'react-native';
 
 import { openExposureCalculator } from '@/actions/calculators';
 import { setCocMm, setCocMode, setUnits } from '@/stores/settings.store';
@@ -127,6 +127,17 @@ describe('Tools', () => {
 
     expect(screen.getByRole('button', { name: '500 rule' })).toBeSelected();
     expectReadout('20.8 s');
+  });
+
+  it('leads back to the list after a tablet window narrows', async () => {
+    await renderApp({ path: '/tools', windowSize: TABLET });
+    await pressButton('500 rule');
+    const window = { ...Dimensions.get('window'), ...PHONE };
+    await act(async () => Dimensions.set({ window }));
+
+    await pressButton('Back');
+
+    expect(screen.getByRole('heading', { name: 'Tools' })).toBeOnTheScreen();
   });
 
   it('explains a link to an unknown calculator', async () => {

@@ -1,4 +1,4 @@
-import { memo } from 'react';
+import { memo, useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -55,10 +55,13 @@ export const CalculatorField = memo(function CalculatorField({
     : field.presets;
   const selectedPreset = findPreset({ ...field, presets }, text);
 
-  const selectText = (presetText: string) => {
-    onChange({ [fieldId]: presetText });
-    onFinishEditing();
-  };
+  const selectText = useCallback(
+    (presetText: string) => {
+      onChange({ [fieldId]: presetText });
+      onFinishEditing();
+    },
+    [fieldId, onChange, onFinishEditing],
+  );
 
   if (field.inputKind === 'choice') {
     return (

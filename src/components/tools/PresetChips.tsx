@@ -1,4 +1,4 @@
-import { useRef } from 'react';
+import { memo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 
@@ -43,12 +43,12 @@ interface PresetChipsProps {
 }
 
 /** A scrolling row of common values. The next chip shows in the page's margin. */
-export const PresetChips = ({
+export const PresetChips = memo(function PresetChips({
   fieldLabel,
   presets,
   selectedPreset,
   onSelect,
-}: PresetChipsProps) => {
+}: PresetChipsProps) {
   const { t } = useTranslation();
   const { fontScale } = useWindowDimensions();
   const { size, onLayout } = useLayoutSize();
@@ -99,4 +99,4 @@ export const PresetChips = ({
       </ScrollView>
     </View>
   );
-};
+});

@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import { useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { deleteCalculations } from '@/actions/history';
@@ -27,7 +28,9 @@ interface CalculatorContentProps {
 export const CalculatorContent = ({ calculator }: CalculatorContentProps) => {
   const { t } = useTranslation();
   const { inputs, context, ...form } = useCalculatorForm(calculator);
-  const entries = historyStore.useData((data) => data.entries);
+  const savedEntries = historyStore.useData((data) => data.entries);
+  // The first frame shows the result and the form without waiting for 20 rows.
+  const entries = useDeferredValue(savedEntries, null);
   const evaluation = evaluateCalculator(calculator, inputs);
   const fieldIds = getFieldIds(calculator);
   const selectedProfile = findSelectedProfile(inputs, context.profiles);
@@ -65,13 +68,15 @@ export const CalculatorContent = ({ calculator }: CalculatorContentProps) => {
         onChange={form.editTexts}
         onFinishEditing={form.finishEditing}
       />
-      <HistoryList
-        calculator={calculator}
-        entries={selectEntries(entries, calculator)}
-        units={context.units}
-        onRestore={form.restoreEntry}
-        onDelete={deleteCalculations}
-      />
+      {entries && (
+        <HistoryList
+          calculator={calculator}
+          entries={selectEntries(entries, calculator)}
+          units={context.units}
+          onRestore={form.restoreEntry}
+          onDelete={deleteCalculations}
+        />
+      )}
     </CalculatorLayout>
   );
 };
