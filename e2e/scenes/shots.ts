@@ -71,6 +71,12 @@ export const scenes: Scene[] = [
     variants: ['red'],
   },
   {
+    name: 'shots-finder-imprecise-gps',
+    path: '/find-shot',
+    scenario: { gpsAccuracyM: 1500 },
+    prepare: fillLandmark,
+  },
+  {
     name: 'shots-finder-no-location',
     path: '/find-shot',
     scenario: { locationPermission: 'undetermined' },
@@ -83,7 +89,7 @@ export const scenes: Scene[] = [
   },
   {
     name: 'shots-matches-sun',
-    ...aimFinder(270, 0.6),
+    ...aimFinder(270, 0),
     prepare: (page) => runSearch(page, 'Sun'),
     variants: ['red'],
   },

@@ -15,8 +15,6 @@ import { Icon, type IconName } from '../Icon';
 import { IconButton } from '../IconButton';
 import { MatchPicture } from './MatchPicture';
 
-const PICTURE_SIZE = 92;
-
 const SIDE_STEP_ICONS: Record<SideStepText['kind'], IconName> = {
   left: 'arrow-left',
   right: 'arrow-right',
@@ -42,11 +40,8 @@ export const MatchRow = memo(function MatchRow({
   onBookmarkPress,
 }: MatchRowProps) {
   const { t } = useTranslation();
-  const { date, time, miss, light, moon, sideStep, discWidth } = describeMatch(
-    search,
-    match,
-    format,
-  );
+  const { date, time, miss, light, moon, horizonWarning, sideStep, discWidth } =
+    describeMatch(search, match, format);
 
   return (
     <View className="rounded-xl border border-outline">
@@ -57,6 +52,7 @@ export const MatchRow = memo(function MatchRow({
           miss,
           light,
           moon,
+          horizonWarning,
           sideStep?.text,
           discWidth,
         )}
@@ -64,7 +60,7 @@ export const MatchRow = memo(function MatchRow({
         className="active:opacity-70"
       >
         <View className="flex-row items-center gap-3 p-2.5">
-          <MatchPicture search={search} match={match} size={PICTURE_SIZE} />
+          <MatchPicture search={search} match={match} />
           <View className="flex-1 gap-0.5">
             <AppText variant="subheading" className="mr-8">
               {date}
@@ -77,6 +73,11 @@ export const MatchRow = memo(function MatchRow({
             </View>
             <AppText color="secondary">{light}</AppText>
             <AppText color="muted">{moon}</AppText>
+            {horizonWarning !== null && (
+              <AppText variant="caption" color="warning">
+                {horizonWarning}
+              </AppText>
+            )}
           </View>
         </View>
         {sideStep && (

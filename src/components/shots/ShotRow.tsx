@@ -37,10 +37,7 @@ export const ShotRow = memo(function ShotRow({
 }: ShotRowProps) {
   const lightPhase = computeLightPhase(shot.site, shot.instantMs);
   const time = formatShotTime(shot, clockFormat);
-  const details = joinFacts(
-    formatCountdown(shot.instantMs, nowMs),
-    shot.site.name,
-  );
+  const details = joinFacts(formatCountdown(shot, nowMs), shot.site.name);
 
   return (
     <Pressable
@@ -49,9 +46,9 @@ export const ShotRow = memo(function ShotRow({
       accessibilityHint={joinFacts(time, details)}
       aria-selected={isSelected}
       onPress={() => onPress(shot.id)}
-      className={`flex-row items-center gap-3 rounded-xl border bg-panel py-2.5 pl-2.5 pr-1.5 active:opacity-70 ${isSelected ? 'border-accent' : 'border-transparent'}`}
+      className={`flex-row items-center gap-3 rounded-xl border bg-panel p-2.5 active:opacity-70 ${isSelected ? 'border-accent' : 'border-transparent'}`}
     >
-      <SkyTile lightPhase={lightPhase} size={56}>
+      <SkyTile observer={shot.site} instantMs={shot.instantMs} size={56}>
         <Icon name={LIGHT_PHASE_ICONS[lightPhase]} size={26} color="primary" />
       </SkyTile>
       <View className="flex-1 gap-0.5">
@@ -63,7 +60,6 @@ export const ShotRow = memo(function ShotRow({
           {details}
         </AppText>
       </View>
-      <Icon name="chevron-right" color={isSelected ? 'accent' : 'muted'} />
     </Pressable>
   );
 });

@@ -54,7 +54,7 @@ export const ShotSummary = ({
           )}
           accessory={
             <Badge
-              label={formatCountdown(instantMs, nowMs)}
+              label={formatCountdown(shot, nowMs)}
               dotColor={instantMs >= nowMs ? 'accent' : 'muted'}
             />
           }

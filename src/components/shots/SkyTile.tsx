@@ -2,38 +2,44 @@ import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import type { LightPhase } from '@/astronomy';
-import { mixColors } from '@/helpers/color';
-import type { ColorToken } from '@/theme/palette';
+import { computeMoonPhase, computePosition, type Observer } from '@/astronomy';
+import { toRadians } from '@/helpers/math';
+import { computeLighting, computeSkyColors } from '@/helpers/sky/lighting';
 import { usePalette } from '@/theme/PaletteProvider';
-
-const SKY_GRADIENTS: Record<
-  LightPhase,
-  { top: ColorToken; bottom: ColorToken }
-> = {
-  day: { top: 'blue', bottom: 'day' },
-  golden: { top: 'nautical', bottom: 'golden' },
-  blue: { top: 'nautical', bottom: 'blue' },
-  nautical: { top: 'astronomical', bottom: 'nautical' },
-  astronomical: { top: 'dark', bottom: 'nautical' },
-  dark: { top: 'dark', bottom: 'astronomical' },
-};
-
-/** Keeps the sun and the moon brighter than every sky. */
-const DIMMING_FRACTION = 0.22;
+import { getSkyPalette } from '@/theme/sky-palette';
 
 interface SkyTileProps {
-  lightPhase: LightPhase;
+  observer: Observer;
+  instantMs: number;
+  /** The direction faced; that of the sun by default. */
+  azimuthDeg?: number;
   size: number;
   children: ReactNode;
 }
 
-/** A square in the colours of `lightPhase`, with `children` at its centre. */
-export const SkyTile = ({ lightPhase, size, children }: SkyTileProps) => {
+/** A square in the colours of the sky, with `children` at its centre. */
+export const SkyTile = ({
+  observer,
+  instantMs,
+  azimuthDeg,
+  size,
+  children,
+}: SkyTileProps) => {
   const palette = usePalette();
-  const { top, bottom } = SKY_GRADIENTS[lightPhase];
-  const dimColor = (token: ColorToken) =>
-    mixColors(palette[token], palette.dark, DIMMING_FRACTION);
+  const sun = computePosition('sun', observer, instantMs);
+  const lighting = computeLighting(
+    sun.geometricAltitudeDeg,
+    computePosition('moon', observer, instantMs).altitudeDeg,
+    computeMoonPhase(instantMs).illuminatedFraction,
+  );
+  const sunOffsetDeg = (azimuthDeg ?? sun.azimuthDeg) - sun.azimuthDeg;
+  const sunwardFraction = ((1 + Math.cos(toRadians(sunOffsetDeg))) / 2) ** 2;
+  // The type of `colors` requires at least two elements.
+  const [
+    firstColor = palette.dark,
+    secondColor = palette.dark,
+    ...otherColors
+  ] = computeSkyColors(lighting, sunwardFraction, getSkyPalette(palette));
 
   return (
     <View
@@ -41,7 +47,9 @@ export const SkyTile = ({ lightPhase, size, children }: SkyTileProps) => {
       className="overflow-hidden rounded-lg border border-outline"
     >
       <LinearGradient
-        colors={[dimColor(top), dimColor(bottom)]}
+        colors={[firstColor, secondColor, ...otherColors]}
+        start={{ x: 0, y: 1 }}
+        end={{ x: 0, y: 0 }}
         style={{
           width: size,
           height: size,

@@ -4,6 +4,7 @@ import type { ShotMatch, ShotSearch } from '@/types/shot-search';
 
 import { MINUTE_MS } from '../duration';
 import { toDegrees, toRadians } from '../math';
+import type { Point } from '../sky/projection';
 import { computeFrameDirection } from './target-frame';
 
 /** Keeps the whole disc inside the picture at the largest miss. */
@@ -15,16 +16,11 @@ const SKY_ROTATION_MS_PER_DEG = 4 * MINUTE_MS;
 /** Positions along the path, in half-widths of the picture from the body. */
 const PATH_OFFSETS = [-2, -1, 0, 1, 2];
 
-export interface PicturePoint {
-  x: number;
-  y: number;
-}
-
 export interface MatchPictureLayout {
-  bodyCenter: PicturePoint;
+  bodyCenter: Point;
   discRadius: number;
   /** In chronological order. */
-  path: PicturePoint[];
+  path: Point[];
   horizonY: number;
   /** Clockwise from the right to the side of the moon that faces the sun. */
   litSideRotationDeg: number;
@@ -41,7 +37,7 @@ export const computeMatchPictureLayout = (
   const halfFieldDeg =
     target.toleranceDeg * FIELD_MARGIN_FACTOR + FIELD_MARGIN_DEG;
   const pointsPerRadian = size / 2 / toRadians(halfFieldDeg);
-  const projectBody = (timeMs: number): PicturePoint => {
+  const projectBody = (timeMs: number): Point => {
     const { right, up } = computeFrameDirection(body, search, timeMs);
     return { x: right * pointsPerRadian, y: -up * pointsPerRadian };
   };

@@ -1,3 +1,4 @@
+import { computePosition } from '@/astronomy';
 import { i18n } from '@/i18n';
 import type { Units } from '@/types/settings';
 import type { ShotDraft } from '@/types/shot';
@@ -34,6 +35,8 @@ export interface MatchText {
   miss: string;
   light: string;
   moon: string;
+  /** Null unless a level horizon hides the whole disc. */
+  horizonWarning: string | null;
   /** Null without a landmark. */
   sideStep: SideStepText | null;
   /** Null without a landmark, and for the core. */
@@ -71,6 +74,11 @@ export const describeMatch = (
   format: MatchFormat,
 ): MatchText => {
   const { landmark } = search.target;
+  const { altitudeDeg, semidiameterDeg } = computePosition(
+    search.body,
+    search.site,
+    match.minuteMs,
+  );
   const discWidthM =
     landmark && computeDiscWidthM(search, landmark, match.instantMs);
 
@@ -82,6 +90,10 @@ export const describeMatch = (
     }),
     light: i18n.t(`common.lightPhases.${match.lightPhase}`),
     moon: describeMoon(search.site, match.minuteMs),
+    horizonWarning:
+      altitudeDeg + semidiameterDeg < 0
+        ? i18n.t('shots.results.belowHorizon')
+        : null,
     sideStep: landmark && describeSideStep(search, landmark, match, format),
     discWidth: discWidthM
       ? i18n.t('shots.results.discWidth', {

@@ -8,6 +8,8 @@ import type { Site } from '@/types/location';
 import type { ClockFormat } from '@/types/settings';
 import type { ShotDraft } from '@/types/shot';
 
+import { toUtcMidnightMs } from '../date';
+import { DAY_MS } from '../duration';
 import {
   formatCoordinates,
   formatDate,
@@ -29,10 +31,18 @@ export const formatShotTime = (
     formatTime(instantMs, { timezone, clockFormat }),
   );
 
-/** "In 8 days", "Now" or "2 h 5 min ago" */
-export const formatCountdown = (instantMs: number, nowMs: number): string => {
+/** "In 8 days", "Now" or "2 h 5 min ago". Days are calendar days at the site. */
+export const formatCountdown = (
+  { instantMs, site }: ShotDraft,
+  nowMs: number,
+): string => {
   if (instantMs === nowMs) return i18n.t('shots.countdown.now');
-  const duration = formatDuration(Math.abs(instantMs - nowMs));
+  const toDateMs = (timeMs: number) =>
+    toUtcMidnightMs(getLocalDate(timeMs, site.timezone));
+  const dateGapMs = Math.abs(toDateMs(instantMs) - toDateMs(nowMs));
+  const duration = formatDuration(
+    dateGapMs > DAY_MS ? dateGapMs : Math.abs(instantMs - nowMs),
+  );
   return i18n.t(`shots.countdown.${instantMs > nowMs ? 'future' : 'past'}`, {
     duration,
   });

@@ -73,3 +73,9 @@ export const computeSightline = (
     slantDistanceM: computeLength(lineOfSight),
   };
 };
+
+/** Returns the largest bearing error that `positionErrorM` at the camera causes. */
+export const computeBearingErrorDeg = (
+  { groundDistanceM }: Sightline,
+  positionErrorM: number,
+): number => toDegrees(Math.atan2(positionErrorM, groundDistanceM));

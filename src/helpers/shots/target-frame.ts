@@ -1,33 +1,20 @@
-import {
-  type Body,
-  computePosition,
-  type HorizontalCoordinates,
-  toHorizonVector,
-} from '@/astronomy';
+import { type Body, computePosition, toHorizonVector } from '@/astronomy';
 import type { ShotSearch } from '@/types/shot-search';
 
+import { type Attitude, createLevelAttitude } from '../sky/projection';
 import { computeDotProduct } from '../vector';
 
-/** A unit vector on the axes of a level camera that is aimed at the target. */
-export interface FrameDirection {
-  right: number;
-  up: number;
-  forward: number;
-}
-
+/** Returns the unit vector to `body` on the axes of a camera aimed at the target. */
 export const computeFrameDirection = (
   body: Body,
   { site, target }: ShotSearch,
   instantMs: number,
-): FrameDirection => {
-  const { azimuthDeg, altitudeDeg } = target;
+): Record<keyof Attitude, number> => {
   const direction = toHorizonVector(computePosition(body, site, instantMs));
-  const projectOnAxis = (axis: HorizontalCoordinates) =>
-    computeDotProduct(direction, toHorizonVector(axis));
-
+  const { right, up, forward } = createLevelAttitude(target);
   return {
-    right: projectOnAxis({ azimuthDeg: azimuthDeg + 90, altitudeDeg: 0 }),
-    up: projectOnAxis({ azimuthDeg, altitudeDeg: altitudeDeg + 90 }),
-    forward: projectOnAxis(target),
+    right: computeDotProduct(direction, right),
+    up: computeDotProduct(direction, up),
+    forward: computeDotProduct(direction, forward),
   };
 };

@@ -24,6 +24,8 @@ export const shots = {
     distance: 'Distance',
     belowHorizon:
       'This is below a level horizon, so it shows against the sky only from a high viewpoint.',
+    impreciseGps:
+      'Your GPS position may be {{accuracy}} out, enough to miss a landmark this near. Plan from a saved place instead.',
     takeFromSky: 'Take from Sky',
     takeFromSkyHint: 'Aim the crosshair, then tap “Find a shot here”.',
     tolerance: 'Tolerance',
@@ -64,16 +66,14 @@ export const shots = {
     count_other: '{{count}} matches',
     filteredCount: '{{listedCount}} of {{total}}',
     searching: 'Searching…',
-    cancelled: 'Search cancelled. Dates from {{date}} on were not searched.',
+    cancelled: 'Search cancelled. It got as far as {{date}}.',
     restart: 'Search again',
     filters: {
-      nearFullMoon: { short: 'Near-full', full: 'Near-full moon' },
-      goldenOrBlueHour: {
-        short: 'Golden or blue',
-        full: 'Golden or blue hour',
-      },
-      weekend: { short: 'Weekends', full: 'Weekends' },
+      nearFullMoon: 'Near-full moon',
+      goldenOrBlueHour: 'Golden or blue hour',
+      weekend: 'Weekends',
     },
+    belowHorizon: 'Below the horizon then',
     miss: '{{angle}} off',
     discWidth: 'Disc {{width}} wide',
     open: 'Open {{date}} at {{time}} in Plan',
@@ -81,8 +81,8 @@ export const shots = {
     viewSaved: 'View the saved shot of {{date}} at {{time}}',
   },
   sideStep: {
-    left: 'Step {{distance}} left for {{time}}',
-    right: 'Step {{distance}} right for {{time}}',
+    left: 'Step {{distance}} left: centred at {{time}}',
+    right: 'Step {{distance}} right: centred at {{time}}',
     centred: 'Centred from here',
     none: 'No side step centres it',
   },
@@ -132,7 +132,7 @@ export const shots = {
   detail: {
     title: 'Shot',
     place: 'Place',
-    coordinates: 'Coordinates',
+    coordinates: 'Position',
     light: 'Light',
     openInPlan: 'Open in Plan',
     share: 'Share',

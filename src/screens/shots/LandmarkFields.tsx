@@ -3,24 +3,22 @@ import { useTranslation } from 'react-i18next';
 
 import type { Observer } from '@/astronomy';
 import { TextField } from '@/components/TextField';
+import { formatCoordinatesField } from '@/helpers/locations/place-fields';
 import { parseCoordinates } from '@/helpers/parsing';
 import { getLengthUnit } from '@/helpers/shots/search-text';
 import { usePreferences } from '@/hooks/usePreferences';
+import { useWindowLayout } from '@/hooks/useWindowLayout';
 import { updateFinderForm } from '@/stores/shot-finder.store';
 
 import { MapField } from '../shared/MapField';
 import type { GetFieldProps } from './useTargetFields';
 
 const MAP_HEIGHT = 180;
-/** About 0.1 m, because 1 m is a disc's width at a distance of 110 m. */
-const COORDINATE_DIGIT_COUNT = 6;
+/** Leaves room to scroll the form, because a drag on the map pans the map. */
+const SHORT_WINDOW_MAP_HEIGHT = 130;
 
-const pickCoordinates = ({ lat, lon }: Observer) =>
-  updateFinderForm({
-    coordinatesText: [lat, lon]
-      .map((angleDeg) => angleDeg.toFixed(COORDINATE_DIGIT_COUNT))
-      .join(', '),
-  });
+const pickCoordinates = (coordinates: Observer) =>
+  updateFinderForm({ coordinatesText: formatCoordinatesField(coordinates) });
 
 interface LandmarkFieldsProps {
   camera: Observer;
@@ -33,6 +31,7 @@ export const LandmarkFields = ({
 }: LandmarkFieldsProps) => {
   const { t } = useTranslation();
   const { units } = usePreferences();
+  const { isShort } = useWindowLayout();
   const coordinatesProps = getFieldProps('coordinatesText');
   const coordinatesText = coordinatesProps.value;
   const marker = useMemo(() => {
@@ -45,7 +44,7 @@ export const LandmarkFields = ({
       <MapField
         marker={marker}
         initialCenter={camera}
-        height={MAP_HEIGHT}
+        height={isShort ? SHORT_WINDOW_MAP_HEIGHT : MAP_HEIGHT}
         onPick={pickCoordinates}
       />
       <TextField

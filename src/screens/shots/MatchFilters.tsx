@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { ScrollView } from 'react-native';
 
 import type { Body } from '@/astronomy';
 import { Chip } from '@/components/Chip';
@@ -17,16 +17,20 @@ export const MatchFilters = ({ body }: MatchFiltersProps) => {
   const { t } = useTranslation();
   const filters = useShotFinderStore((finder) => finder.selectedFilters);
   return (
-    <View className="flex-row flex-wrap gap-2">
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      className="-mx-4"
+      contentContainerClassName="gap-2 px-4"
+    >
       {FILTERS_BY_BODY[body].map((filter) => (
         <Chip
           key={filter}
-          label={t(`shots.results.filters.${filter}.short`)}
-          accessibilityLabel={t(`shots.results.filters.${filter}.full`)}
+          label={t(`shots.results.filters.${filter}`)}
           isSelected={filters.includes(filter)}
           onPress={() => toggleMatchFilter(filter)}
         />
       ))}
-    </View>
+    </ScrollView>
   );
 };

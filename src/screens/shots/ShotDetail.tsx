@@ -36,7 +36,7 @@ export const ShotDetail = ({ shot, onDelete, onBack }: ShotDetailProps) => {
   const { clockFormat } = timeFormat;
 
   return (
-    <>
+    <View className="w-full max-w-[720px] flex-1 self-center">
       <PageHeader title={t('shots.detail.title')} onBack={onBack}>
         <IconButton
           icon="pencil-outline"
@@ -90,6 +90,6 @@ export const ShotDetail = ({ shot, onDelete, onBack }: ShotDetailProps) => {
           </Card>
         )}
       </PageScroll>
-    </>
+    </View>
   );
 };

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
 
 import { openLocations } from '@/actions/navigation';
+import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { PageScroll } from '@/components/PageScroll';
 import { SegmentedChoice } from '@/components/SegmentedChoice';
@@ -9,9 +10,11 @@ import { SelectField } from '@/components/SelectField';
 import { BodyChoice } from '@/components/shots/BodyChoice';
 import { SearchOptions } from '@/components/shots/SearchOptions';
 import { TargetStats } from '@/components/shots/TargetStats';
+import { formatGroundDistance } from '@/helpers/format';
 import { parseTarget } from '@/helpers/shots/finder-form';
 import { toShotSite } from '@/helpers/shots/saved-shots';
 import { createShotSearch } from '@/helpers/shots/search';
+import { computeBearingErrorDeg } from '@/helpers/shots/sightline';
 import { usePreferences } from '@/hooks/usePreferences';
 import { useServices } from '@/services';
 import {
@@ -21,6 +24,7 @@ import {
 import type { ActiveLocation } from '@/types/location';
 import type { ShotSearch } from '@/types/shot-search';
 
+import { StaleFixBanner } from '../shared/StaleFixBanner';
 import { DirectionFields } from './DirectionFields';
 import { LandmarkFields } from './LandmarkFields';
 import { useTargetFields } from './useTargetFields';
@@ -39,6 +43,10 @@ export const ShotFinderForm = ({ location, onSubmit }: ShotFinderFormProps) => {
   const form = useShotFinderStore((finder) => finder.form);
   const { target, errors } = parseTarget(form, location, units);
   const { getFieldProps, revealErrors } = useTargetFields(form, errors);
+  const gpsAccuracyM = location.gpsFix?.accuracyM ?? 0;
+  const bearingErrorDeg = target?.landmark
+    ? computeBearingErrorDeg(target.landmark, gpsAccuracyM)
+    : 0;
 
   const submitForm = () => {
     if (!target) {
@@ -59,6 +67,15 @@ export const ShotFinderForm = ({ location, onSubmit }: ShotFinderFormProps) => {
           value={location.name}
           onPress={openLocations}
         />
+        {location.gpsFix && <StaleFixBanner gpsFix={location.gpsFix} />}
+        {bearingErrorDeg > form.toleranceDeg && (
+          <Banner
+            icon="crosshairs-question"
+            message={t('shots.finder.impreciseGps', {
+              accuracy: formatGroundDistance(gpsAccuracyM, units),
+            })}
+          />
+        )}
         <BodyChoice
           value={form.body}
           onChange={(body) => updateFinderForm({ body })}

@@ -84,7 +84,7 @@ export const ShotMatches = ({ search, onBack }: ShotMatchesProps) => {
   );
 
   return (
-    <>
+    <View className="w-full max-w-[720px] flex-1 self-center">
       <PageHeader
         title={t(`shots.results.titles.${search.body}`)}
         onBack={onBack}
@@ -104,6 +104,6 @@ export const ShotMatches = ({ search, onBack }: ShotMatchesProps) => {
           )
         }
       />
-    </>
+    </View>
   );
 };
