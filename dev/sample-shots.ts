@@ -21,12 +21,15 @@ export const createShot = (
   site: { name, lat, lon, timezone },
 });
 
-export const MOONRISE_SHOT = createShot(
-  'Moonrise over the Windows',
-  '2027-05-20T02:10Z',
-  BALANCED_ROCK,
-  '400 mm, tripod low.\nPark at the second lay-by and walk north.',
-);
+export const MOONRISE_SHOT: Shot = {
+  ...createShot(
+    'Moonrise over the Windows',
+    '2027-05-20T02:10Z',
+    BALANCED_ROCK,
+    '400 mm, tripod low.\nPark at the second lay-by and walk north.',
+  ),
+  body: 'moon',
+};
 
 export const CORE_SHOT = createShot(
   'Core above the church',

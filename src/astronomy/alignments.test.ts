@@ -83,7 +83,8 @@ describe('findAlignments', () => {
     ['a moon near the zenith', 'moon', 10, 0, 89.5, 5],
     ['a sun that grazes the northern horizon', 'sun', 78, 0, 1, 1],
     ['a moon at the pole', 'moon', -90, 200, 15, 2],
-    ['a path that refraction bends', 'sun', 60, 90, -2, 2],
+    ['a sun below the horizon', 'sun', 60, 90, -2, 2],
+    ['a path that refraction bends', 'sun', 60, 90, 1, 2],
   ])(
     'agrees with brute force within 2 s for %s',
     (_name, body, lat, azimuthDeg, altitudeDeg, toleranceDeg) => {

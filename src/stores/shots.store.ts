@@ -23,6 +23,7 @@ const shotSchema = z.object({
       z.lte(toUtcMidnightMs(MAX_DATE) + 2 * DAY_MS),
     ),
   site: namedSiteSchema,
+  body: z.optional(z.enum(['sun', 'moon', 'core'])),
 });
 
 export const shotsStore = createPersistedStore<{ shots: Shot[] }>('shots', {

@@ -1,3 +1,5 @@
+import type { Body } from '@/astronomy';
+
 import type { NamedSite } from './location';
 
 export interface ShotDraft {
@@ -7,6 +9,8 @@ export interface ShotDraft {
   instantMs: number;
   /** A copy, so that the shot outlives its place. */
   site: NamedSite;
+  /** The body that was searched for; absent for a minute saved from Plan. */
+  body?: Body;
 }
 
 export interface Shot extends ShotDraft {

@@ -198,6 +198,16 @@ describe('the shot finder results', () => {
     );
   });
 
+  it('faces the searched body in the picture of a saved match', async () => {
+    await renderFinder();
+    await searchLandmark();
+    await pressButton(`Save ${FIRST_MATCH}`);
+    await pressButton('Save');
+    await pressButton('View');
+
+    expect(screen.getByRole('img', { name: /moon/i })).toBeOnTheScreen();
+  });
+
   it('filters the matches', async () => {
     await renderFinder();
     await searchLandmark();

@@ -41,6 +41,7 @@ export const ShotSummary = ({
     <View className="overflow-hidden rounded-xl border border-outline">
       <SkyPreview
         site={site}
+        body={shot.body}
         instantMs={instantMs}
         timeFormat={timeFormat}
         height={skyHeight}

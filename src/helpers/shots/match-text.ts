@@ -126,5 +126,6 @@ export const createMatchDraft = (
     notes: lines.filter(Boolean).join('\n'),
     instantMs: match.minuteMs,
     site,
+    body,
   };
 };
