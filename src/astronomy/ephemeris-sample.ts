@@ -1,7 +1,9 @@
 import * as Engine from 'astronomy-engine';
 
+import { createBoundedCache } from '@/helpers/cache';
+import { DAY_MS } from '@/helpers/duration';
 import { toDegrees } from '@/helpers/math';
-import { scaleVector, type Vector } from '@/helpers/vector';
+import { addVectors, scaleVector, type Vector } from '@/helpers/vector';
 
 import { computeSiderealAngleRad } from './sidereal-time';
 import type { Body } from './types';
@@ -13,6 +15,12 @@ const CORE_DISTANCE_LIGHT_YEARS = 26_000;
 
 const DEGREES_PER_HOUR = 15;
 const POLAR_AXIS_INDEX = 2;
+
+/** Ten-point Lagrange interpolation of a midpoint: the weights at ±1, ±3, … ±9. */
+const MIDPOINT_WEIGHTS = [39690, -8820, 2268, -405, 35].map(
+  (numerator) => numerator / 65536,
+);
+const MAX_MOON_SAMPLE_COUNT = 32;
 
 const ENGINE_BODIES = {
   sun: Engine.Body.Sun,
@@ -27,15 +35,7 @@ Engine.DefineStar(
   CORE_DISTANCE_LIGHT_YEARS,
 );
 
-/**
- * Returns the apparent geocentric vector of `body` in km, on the true equator
- * of date. The vector absorbs the nonlinear part of apparent sidereal time, so
- * `computeSiderealAngleRad` gives its exact hour angle.
- */
-export const computeEphemerisSample = (
-  body: Body,
-  instantMs: number,
-): Vector => {
+const computeExactSample = (body: Body, instantMs: number): Vector => {
   const time = Engine.MakeTime(new Date(instantMs));
   const siderealCorrectionDeg =
     toDegrees(computeSiderealAngleRad(instantMs)) -
@@ -51,4 +51,38 @@ export const computeEphemerisSample = (
     Engine.RotateVector(rotation, j2000Vector),
     Engine.KM_PER_AU,
   );
+};
+
+const getCachedMoonSample = createBoundedCache<number, Vector>(
+  MAX_MOON_SAMPLE_COUNT,
+);
+
+const getExactMoonSample = (instantMs: number): Vector =>
+  getCachedMoonSample(instantMs, () => computeExactSample('moon', instantMs));
+
+const interpolateMoonSample = (instantMs: number): Vector =>
+  MIDPOINT_WEIGHTS.map((weight, index) => {
+    const offsetMs = (2 * index + 1) * DAY_MS;
+    const earlier = getExactMoonSample(instantMs - offsetMs);
+    const later = getExactMoonSample(instantMs + offsetMs);
+    return scaleVector(addVectors(earlier, later), weight);
+  }).reduce(addVectors);
+
+/**
+ * Returns the apparent geocentric vector of `body` in km, on the true equator
+ * of date. The vector absorbs the nonlinear part of apparent sidereal time, so
+ * `computeSiderealAngleRad` gives its exact hour angle.
+ *
+ * The lunar series dominates the cost of a night, so at the start of every
+ * second UTC day the moon is interpolated from the days in between.
+ */
+export const computeEphemerisSample = (
+  body: Body,
+  instantMs: number,
+): Vector => {
+  if (body !== 'moon') return computeExactSample(body, instantMs);
+  const isStartOfOddDay = instantMs % (2 * DAY_MS) === DAY_MS;
+  return isStartOfOddDay
+    ? interpolateMoonSample(instantMs)
+    : getExactMoonSample(instantMs);
 };
