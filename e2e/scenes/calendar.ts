@@ -86,6 +86,7 @@ const calendarScenes: Scene[] = [
   },
   {
     name: 'calendar-out-of-season',
+    prepare: (page) => page.getByText(/^Next core night/).waitFor(),
     scenario: { frozenTime: '2027-12-09T20:00Z' },
     variants: ['red'],
   },
