@@ -44,7 +44,7 @@ export const SearchField = ({
       {value !== '' && (
         <IconButton
           icon="close-circle"
-          label={t('locations.clearSearch')}
+          label={t('common.clearSearch')}
           onPress={() => onChangeText('')}
         />
       )}

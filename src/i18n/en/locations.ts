@@ -1,6 +1,5 @@
 export const locations = {
   title: 'Locations',
-  clearSearch: 'Clear search',
   list: {
     title: 'Saved places',
     search: 'Search places',

@@ -7,9 +7,9 @@ import { Page } from '@/components/Page';
 import { SegmentedChoice } from '@/components/SegmentedChoice';
 import { getMonth } from '@/helpers/date';
 import { useWindowLayout } from '@/hooks/useWindowLayout';
+import { LocationHeader } from '@/screens/shared/LocationHeader';
 import type { ActiveLocation } from '@/types/location';
 
-import { LocationHeader } from '../shared/LocationHeader';
 import { CompareView } from './CompareView';
 import { MonthView } from './MonthView';
 import { useCurrentDates } from './useCurrentDates';

@@ -16,10 +16,10 @@ import { addMonths, getMonth } from '@/helpers/date';
 import { formatMonth } from '@/helpers/format';
 import { usePreferences, useTimeFormat } from '@/hooks/usePreferences';
 import { useWindowLayout } from '@/hooks/useWindowLayout';
+import { StaleFixBanner } from '@/screens/shared/StaleFixBanner';
 import type { ActiveLocation } from '@/types/location';
 
 import { AdBanner } from '../ads/AdBanner';
-import { StaleFixBanner } from '../shared/StaleFixBanner';
 import { createMonthStep } from './month-step';
 import { NightPanel } from './NightPanel';
 import { NoCoreNotice } from './NoCoreNotice';

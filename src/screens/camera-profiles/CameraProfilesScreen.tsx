@@ -5,6 +5,7 @@ import { FlatList, View } from 'react-native';
 import { makeDefaultProfile } from '@/actions/camera-profiles';
 import { navigateBack } from '@/actions/navigation';
 import { describeProfile } from '@/calculators/profile-form';
+import { AddButton } from '@/components/AddButton';
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
@@ -76,14 +77,7 @@ export const CameraProfilesScreen = () => {
           ListFooterComponent={hasProfiles ? footer : null}
         />
         {hasProfiles && (
-          <View className="absolute bottom-4 right-4">
-            <IconButton
-              variant="primary"
-              icon="plus"
-              label={t('cameraProfiles.add')}
-              onPress={openNewProfile}
-            />
-          </View>
+          <AddButton label={t('cameraProfiles.add')} onPress={openNewProfile} />
         )}
       </View>
     </Page>

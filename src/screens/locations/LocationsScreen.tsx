@@ -4,10 +4,10 @@ import { View } from 'react-native';
 
 import { locateDevice } from '@/actions/gps';
 import { navigateBack, openNewPlace } from '@/actions/navigation';
+import { AddButton } from '@/components/AddButton';
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
-import { IconButton } from '@/components/IconButton';
 import { Page } from '@/components/Page';
 import { PageHeader } from '@/components/PageHeader';
 import { SearchField } from '@/components/SearchField';
@@ -94,14 +94,10 @@ export const LocationsScreen = () => {
           emptyState={emptyState}
         />
         {hasPlaces && (
-          <View className="absolute bottom-4 right-4">
-            <IconButton
-              variant="primary"
-              icon="plus"
-              label={t('common.noLocation.add')}
-              onPress={openNewPlace}
-            />
-          </View>
+          <AddButton
+            label={t('common.noLocation.add')}
+            onPress={openNewPlace}
+          />
         )}
       </View>
     </Page>

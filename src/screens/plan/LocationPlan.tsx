@@ -1,10 +1,10 @@
 import { Page } from '@/components/Page';
 import { PageScroll } from '@/components/PageScroll';
+import { StaleFixBanner } from '@/screens/shared/StaleFixBanner';
+import { TimeScrubber } from '@/screens/shared/TimeScrubber';
 import type { ActiveLocation } from '@/types/location';
 
 import { AdBanner } from '../ads/AdBanner';
-import { StaleFixBanner } from '../shared/StaleFixBanner';
-import { TimeScrubber } from '../shared/TimeScrubber';
 import { PlanShotsCard } from '../shots/PlanShotsCard';
 import { PlanCards } from './PlanCards';
 import { PlanHeader } from './PlanHeader';

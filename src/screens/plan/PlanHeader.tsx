@@ -1,8 +1,7 @@
 import { formatUtcOffset } from '@/helpers/format';
 import { usePlanInstant } from '@/hooks/usePlanInstant';
+import { LocationHeader } from '@/screens/shared/LocationHeader';
 import type { ActiveLocation } from '@/types/location';
-
-import { LocationHeader } from '../shared/LocationHeader';
 
 interface PlanHeaderProps {
   location: ActiveLocation;

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
 import { useActiveLocation } from '@/hooks/useActiveLocation';
+import { NoLocationPage } from '@/screens/shared/NoLocationPage';
 
-import { NoLocationPage } from '../shared/NoLocationPage';
 import { LocationPlan } from './LocationPlan';
 
 export const PlanScreen = () => {

@@ -4,12 +4,12 @@ import { View } from 'react-native';
 
 import { useObservable } from '@/hooks/useObservable';
 import { usePageInsets } from '@/hooks/usePageInsets';
+import { TimeScrubber } from '@/screens/shared/TimeScrubber';
 import { useServices } from '@/services';
 import { skyStore } from '@/stores/sky.store';
 import { useSkyViewStore } from '@/stores/sky-view.store';
 import type { ActiveLocation } from '@/types/location';
 
-import { TimeScrubber } from '../shared/TimeScrubber';
 import { CameraIntro } from './camera/CameraIntro';
 import { CameraMode } from './camera/CameraMode';
 import { CameraProblemBanner } from './camera/CameraProblemBanner';

@@ -10,11 +10,11 @@ import { CompassStatus } from '@/components/sky/CompassStatus';
 import { formatGroundDistance } from '@/helpers/format';
 import { usePreferences } from '@/hooks/usePreferences';
 import { useWindowLayout } from '@/hooks/useWindowLayout';
+import { RedModeButton } from '@/screens/shared/RedModeButton';
 import { setSkyMode, skyStore } from '@/stores/sky.store';
 import type { ActiveLocation, GpsFix } from '@/types/location';
 import { type CompassAccuracy, SKY_MODES } from '@/types/sky';
 
-import { RedModeButton } from '../shared/RedModeButton';
 import { OffsetBadge } from './OffsetBadge';
 
 /** Over this distance the sky shifts by about 0.1°. */

@@ -2,10 +2,10 @@ import { useTranslation } from 'react-i18next';
 
 import { useActiveLocation } from '@/hooks/useActiveLocation';
 import { useHydration } from '@/hooks/useHydration';
+import { NoLocationPage } from '@/screens/shared/NoLocationPage';
 import { cameraProfilesStore } from '@/stores/camera-profiles.store';
 import { skyStore } from '@/stores/sky.store';
 
-import { NoLocationPage } from '../shared/NoLocationPage';
 import { LocationSky } from './LocationSky';
 
 export const SkyScreen = () => {
