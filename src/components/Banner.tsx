@@ -22,7 +22,7 @@ export const Banner = ({
   <View className="flex-row gap-3 rounded-xl border border-outline bg-panel px-3.5 py-3">
     <Icon name={icon} size={20} color={iconColor} />
     <View className="flex-1">
-      <AppText aria-live="polite" color="secondary">
+      <AppText accessibilityLiveRegion="polite" color="secondary">
         {message}
       </AppText>
       {actions.length > 0 && (

@@ -4,12 +4,18 @@ import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Spinner } from './Spinner';
 
+const BOX_CLASSES = 'min-h-12 rounded-lg px-4 py-2';
+
 const VARIANT_CLASSES = {
-  primary: 'min-h-12 rounded-lg bg-button px-4 py-2',
-  secondary: 'min-h-12 rounded-lg bg-raised px-4 py-2',
-  destructive: 'min-h-12 rounded-lg bg-destructive px-4 py-2',
+  primary: `${BOX_CLASSES} bg-button`,
+  secondary: `${BOX_CLASSES} bg-raised`,
+  destructive: `${BOX_CLASSES} bg-destructive`,
   link: 'min-h-11 min-w-11',
 };
+
+/** An outline replaces the fill, because a faded label is illegible in red mode. */
+const DISABLED_BOX_CLASSES = `${BOX_CLASSES} border border-outline`;
+const DISABLED_LINK_CLASSES = `${VARIANT_CLASSES.link} opacity-70`;
 
 export interface ButtonProps {
   label: string;
@@ -32,7 +38,9 @@ export const Button = ({
   className = '',
 }: ButtonProps) => {
   const isLink = variant === 'link';
-  const color = isLink ? 'accent' : 'primary';
+  const enabledColor = isLink ? 'accent' : 'primary';
+  const color = isDisabled ? 'muted' : enabledColor;
+  const disabledClasses = isLink ? DISABLED_LINK_CLASSES : DISABLED_BOX_CLASSES;
 
   return (
     <Pressable
@@ -41,7 +49,7 @@ export const Button = ({
       aria-busy={isBusy}
       disabled={isDisabled || isBusy}
       onPress={() => onPress()}
-      className={`flex-row items-center justify-center gap-2 active:opacity-70 ${VARIANT_CLASSES[variant]} ${isDisabled ? 'opacity-50' : ''} ${className}`}
+      className={`flex-row items-center justify-center gap-2 active:opacity-70 ${isDisabled ? disabledClasses : VARIANT_CLASSES[variant]} ${className}`}
     >
       {isBusy && <Spinner />}
       {icon && !isBusy && <Icon name={icon} size={20} color={color} />}

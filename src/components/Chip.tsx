@@ -9,6 +9,7 @@ interface ChipProps {
   /** Replaces `label` for screen readers. */
   accessibilityLabel?: string;
   icon?: IconName;
+  trailingIcon?: IconName;
   isSelected?: boolean;
   /** Shares the width of a row equally with its siblings. */
   isStretched?: boolean;
@@ -19,6 +20,7 @@ export const Chip = ({
   onPress,
   accessibilityLabel = label,
   icon,
+  trailingIcon,
   isSelected = false,
   isStretched = false,
 }: ChipProps) => {
@@ -35,6 +37,7 @@ export const Chip = ({
       <AppText variant="label" color={color} numberOfLines={1}>
         {label}
       </AppText>
+      {trailingIcon && <Icon name={trailingIcon} size={18} color={color} />}
     </Pressable>
   );
 };

@@ -8,14 +8,23 @@ import { IconButton } from './IconButton';
 interface PageHeaderProps {
   title: string;
   onBack?: () => void;
+  /** Pass the same value as to the `PageScroll` below. */
+  isFullWidth?: boolean;
   /** Icon buttons at the far end. */
   children?: ReactNode;
 }
 
-export const PageHeader = ({ title, onBack, children }: PageHeaderProps) => {
+export const PageHeader = ({
+  title,
+  onBack,
+  isFullWidth = false,
+  children,
+}: PageHeaderProps) => {
   const { t } = useTranslation();
   return (
-    <View className="min-h-14 flex-row items-center px-1.5">
+    <View
+      className={`min-h-14 w-full flex-row items-center self-center p-1.5 ${isFullWidth ? '' : 'max-w-[720px]'}`}
+    >
       {onBack && (
         <IconButton
           icon="arrow-left"

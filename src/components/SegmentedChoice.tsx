@@ -1,7 +1,11 @@
 import SegmentedControl from '@react-native-segmented-control/segmented-control';
+import { Platform, View } from 'react-native';
 
 import { FONT_FAMILIES } from '@/theme/font-families';
+import { RED_PALETTE } from '@/theme/palette';
 import { usePalette } from '@/theme/PaletteProvider';
+
+import { Chip } from './Chip';
 
 declare module '@react-native-segmented-control/segmented-control' {
   interface SegmentedControlProps {
@@ -31,6 +35,22 @@ export const SegmentedChoice = <Value,>({
   const palette = usePalette();
   const labels = options.map(({ label }) => label);
 
+  // UISegmentedControl draws a grey layer over any `backgroundColor`.
+  if (Platform.OS === 'ios' && palette === RED_PALETTE) {
+    return (
+      <View className="flex-row gap-1">
+        {options.map((option) => (
+          <Chip
+            key={option.label}
+            isStretched
+            label={option.label}
+            isSelected={option.value === value}
+            onPress={() => onChange(option.value)}
+          />
+        ))}
+      </View>
+    );
+  }
   return (
     <SegmentedControl
       values={labels}
@@ -45,7 +65,8 @@ export const SegmentedChoice = <Value,>({
       tintColor={palette.selected}
       fontStyle={{ ...FONT_STYLE, color: palette.muted }}
       activeFontStyle={{ ...FONT_STYLE, color: palette.primary }}
-      style={{ height: 44 }}
+      // On iOS the control's wrapper view also takes `backgroundColor`.
+      style={{ height: 44, borderRadius: 9 }}
       tabStyle={{ alignSelf: 'stretch' }}
     />
   );

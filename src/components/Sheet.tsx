@@ -57,7 +57,7 @@ export const Sheet = ({
         />
       }
       statusBarTranslucent
-      supportedOrientations={['portrait', 'landscape']}
+      supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
       useNativeDriver
       style={{ margin: 0, alignItems: 'center', justifyContent: 'flex-end' }}
     >
@@ -74,6 +74,7 @@ export const Sheet = ({
         {/* A modal renders outside the root view that holds the variables. */}
         <PaletteProvider palette={palette} className="shrink">
           <View
+            onAccessibilityEscape={onClose}
             className="shrink rounded-t-[20px] bg-panel"
             style={{ paddingBottom: Math.max(insets.bottom, PADDING) }}
           >

@@ -1,11 +1,10 @@
-import { type ReactNode, type Ref, useState } from 'react';
-import { TextInput, type TextInputProps, View } from 'react-native';
+import { type ReactNode, useState } from 'react';
+import { View } from 'react-native';
 
-import { usePalette } from '@/theme/PaletteProvider';
+import { AppText } from './AppText';
+import { AppTextInput, type AppTextInputProps } from './AppTextInput';
 
-import { AppText, MAX_FONT_SCALE } from './AppText';
-
-interface TextFieldProps extends TextInputProps {
+interface TextFieldProps extends AppTextInputProps {
   label: string;
   unit?: string;
   hint?: string;
@@ -13,7 +12,6 @@ interface TextFieldProps extends TextInputProps {
   error?: string;
   /** Shown beside the input box, which then takes a third of the row. */
   accessory?: ReactNode;
-  ref?: Ref<TextInput>;
 }
 
 export const TextField = ({
@@ -27,7 +25,6 @@ export const TextField = ({
   onBlur,
   ...inputProps
 }: TextFieldProps) => {
-  const palette = usePalette();
   const [isFocused, setIsFocused] = useState(false);
   const validBorderClass = isFocused ? 'border-accent' : 'border-outline';
   const message = error ?? hint;
@@ -41,20 +38,11 @@ export const TextField = ({
         <View
           className={`flex-1 flex-row items-center rounded-lg border bg-input ${accessory ? 'min-w-32' : ''} ${error ? 'border-error' : validBorderClass}`}
         >
-          <TextInput
+          <AppTextInput
             aria-label={label}
             accessibilityHint={message ?? unit}
-            autoCapitalize="none"
-            autoCorrect={false}
-            disableFullscreenUI
-            keyboardAppearance="dark"
-            maxFontSizeMultiplier={MAX_FONT_SCALE}
-            placeholderTextColor={palette.muted}
-            selectionColor={palette.horizon}
             textAlignVertical={inputProps.multiline ? 'top' : 'center'}
-            className={`min-w-0 flex-1 px-3.5 py-3 font-regular text-[16px] text-primary ${inputProps.multiline ? 'min-h-28' : 'min-h-12'}`}
-            // The enclosing border shows the focus.
-            style={{ outlineWidth: 0, outlineStyle: 'solid' }}
+            className={`px-3.5 ${inputProps.multiline ? 'min-h-28' : 'min-h-12'}`}
             onFocus={(event) => {
               setIsFocused(true);
               onFocus?.(event);
@@ -76,7 +64,7 @@ export const TextField = ({
       {message !== undefined && (
         <AppText
           role={error ? 'alert' : undefined}
-          aria-live="polite"
+          accessibilityLiveRegion="polite"
           variant="caption"
           color={error ? 'error' : 'muted'}
           className="ml-1"

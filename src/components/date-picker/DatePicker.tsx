@@ -84,7 +84,7 @@ export const DatePicker = ({
     <View className="gap-2.5">
       <View className="flex-row items-center gap-2">
         <Chip
-          icon="menu-down"
+          trailingIcon="chevron-down"
           label={formatShortMonth(month)}
           accessibilityLabel={t('scrubber.date.changeMonth', {
             month: formatShortMonth(month),
@@ -93,7 +93,7 @@ export const DatePicker = ({
           onPress={() => setView(view === 'months' ? 'days' : 'months')}
         />
         <Chip
-          icon="menu-down"
+          trailingIcon="chevron-down"
           label={String(year)}
           accessibilityLabel={t('scrubber.date.changeYear', { year })}
           isSelected={view === 'years'}
