@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 
-import { selectPlanInstant } from '@/stores/plan.store';
+import { resetPlanScroll, selectPlanInstant } from '@/stores/plan.store';
 
 /** Opens Plan if a link opened the app on this screen. */
 export const navigateBack = (): void => {
@@ -12,8 +12,9 @@ export const openLocations = (): void => router.navigate('/locations');
 
 export const openNewPlace = (): void => router.navigate('/locations/new');
 
-/** Switches from any tab to the first screen of the Plan tab. */
+/** Switches from any tab to the sky at the top of Plan. */
 export const openPlanAt = (instantMs: number): void => {
   selectPlanInstant(instantMs);
+  resetPlanScroll();
   router.navigate('/');
 };

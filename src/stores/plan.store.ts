@@ -9,11 +9,14 @@ interface PlanState {
   selectedMs: number | null;
   /** A site that is not a saved place. It overrides the active place. */
   temporarySite: NamedSite | null;
+  /** Each increment returns Plan to the top of its content. */
+  scrollResetCount: number;
 }
 
 export const usePlanStore = create<PlanState>(() => ({
   selectedMs: null,
   temporarySite: null,
+  scrollResetCount: 0,
 }));
 
 export const selectPlanInstant = (instantMs: number): void =>
@@ -21,6 +24,11 @@ export const selectPlanInstant = (instantMs: number): void =>
 
 export const followClock = (): void =>
   usePlanStore.setState({ selectedMs: null });
+
+export const resetPlanScroll = (): void =>
+  usePlanStore.setState(({ scrollResetCount }) => ({
+    scrollResetCount: scrollResetCount + 1,
+  }));
 
 export const setTemporarySite = (temporarySite: NamedSite | null): void =>
   usePlanStore.setState({ temporarySite });

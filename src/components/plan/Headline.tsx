@@ -11,8 +11,8 @@ interface HeadlineProps extends HeadlineText {
 
 export const Headline = ({ title, subtitle, accessory }: HeadlineProps) => (
   <View className="gap-0.5">
-    <View className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
-      <AppText role="heading" variant="heading" className="shrink">
+    <View className="flex-row items-center gap-2">
+      <AppText role="heading" variant="heading" className="flex-1">
         {title}
       </AppText>
       {accessory}
