@@ -4,8 +4,9 @@ import { rejectAfterTimeout } from '@/helpers/timeout';
 import type { Services } from '@/services';
 import type { DevicePosition } from '@/services/location';
 import {
+  endGpsRequest,
   setGpsPermission,
-  setGpsStatus,
+  startGpsRequest,
   useGpsStore,
 } from '@/stores/gps.store';
 import { locationStore, setLastGps } from '@/stores/location.store';
@@ -26,29 +27,48 @@ const getStoredTimezone = (position: Observer): string | null => {
     : null;
 };
 
-/** Stores a new fix and returns its position, or null if there is none. */
-export const locateDevice = async ({
-  clock,
-  findTimezone,
-  location,
-}: Services): Promise<DevicePosition | null> => {
-  setGpsStatus('locating');
+/** Rejects if the time zone lookup fails. */
+const storeFix = async (
+  { clock, findTimezone }: Services,
+  position: DevicePosition,
+): Promise<void> => {
+  const { lat, lon, accuracyM } = position;
+  const timezone =
+    getStoredTimezone(position) ?? (await findTimezone(position));
+  const at = new Date(clock.getValue()).toISOString();
+  void setLastGps({ lat, lon, accuracyM, timezone, at });
+};
+
+const requestFix = async (
+  services: Services,
+): Promise<DevicePosition | null> => {
+  let position: DevicePosition | null = null;
   try {
-    const position = await rejectAfterTimeout(
-      location.getPosition(),
+    position = await rejectAfterTimeout(
+      services.location.getPosition(GPS_TIMEOUT_MS),
       GPS_TIMEOUT_MS,
     );
-    const { lat, lon, accuracyM } = position;
-    const timezone =
-      getStoredTimezone(position) ?? (await findTimezone(position));
-    const at = new Date(clock.getValue()).toISOString();
-    void setLastGps({ lat, lon, accuracyM, timezone, at });
-    setGpsStatus('located');
-    return position;
+    await storeFix(services, position);
+    endGpsRequest(null);
   } catch {
-    setGpsStatus('failed');
-    return null;
+    endGpsRequest(position ? 'noTimezone' : 'noPosition');
   }
+  return position;
+};
+
+/**
+ * Stores a new fix and returns its position, or null if there is none.
+ * Concurrent calls share one request.
+ */
+export const locateDevice = (
+  services: Services,
+): Promise<DevicePosition | null> => {
+  const { activeRequest } = useGpsStore.getState();
+  if (activeRequest) return activeRequest;
+
+  const request = requestFix(services);
+  startGpsRequest(request);
+  return request;
 };
 
 /**
@@ -75,7 +95,5 @@ export const refreshGps = async (services: Services): Promise<void> => {
   const isGpsActive = !placesStore
     .getData()
     .places.some(({ id }) => id === activePlaceId);
-  const isLocating = useGpsStore.getState().status === 'locating';
-  if (permission === 'granted' && isGpsActive && !isLocating)
-    await locateDevice(services);
+  if (permission === 'granted' && isGpsActive) await locateDevice(services);
 };

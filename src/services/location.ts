@@ -8,6 +8,9 @@ export interface DevicePosition extends Observer {
 }
 
 export interface LocationService extends PermissionService {
-  /** Rejects if location is switched off. It has no timeout of its own. */
-  getPosition: () => Promise<DevicePosition>;
+  /**
+   * Rejects if location is switched off, or if an attempt fails after
+   * `retryDurationMs`. An attempt has no timeout of its own.
+   */
+  getPosition: (retryDurationMs: number) => Promise<DevicePosition>;
 }

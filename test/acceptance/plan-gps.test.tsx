@@ -91,7 +91,35 @@ describe('Plan without saved places', () => {
   });
 });
 
+describe('GPS fix while the app stays in the foreground', () => {
+  it('is renewed after five minutes', async () => {
+    const { changeScenario } = await renderApp();
+    await changeScenario({
+      gpsCoordinates: { lat: 38.8, lon: -109.6 },
+      frozenTime: '2027-05-12T09:05Z',
+    });
+    expect(screen.getByText(/38.8000° N, 109.6000° W/)).toBeOnTheScreen();
+  });
+
+  it('shows its age if renewal fails', async () => {
+    const { changeScenario } = await renderApp();
+    await changeScenario({
+      gpsSignal: 'unavailable',
+      frozenTime: '2027-05-12T09:30Z',
+    });
+    expect(screen.getByText(/where you were 30 min ago/)).toBeOnTheScreen();
+  });
+});
+
 describe('time zone lookup at start-up', () => {
+  it('reports its failure apart from a GPS failure', async () => {
+    const findTimezone = jest.fn().mockRejectedValue(new Error('ENOSPC'));
+    await renderApp({ services: { findTimezone } });
+    expect(
+      screen.getByText('No time zone for your position'),
+    ).toBeOnTheScreen();
+  });
+
   it('does not run for a saved place', async () => {
     const findTimezone = jest.fn();
     await renderApp({ places: [AMMERSEE], services: { findTimezone } });

@@ -61,12 +61,17 @@ export const common = {
     failedTitle: 'No GPS position',
     failedMessage:
       'Check that location is switched on and that the sky is in view, or add a location yourself.',
+    noTimezoneTitle: 'No time zone for your position',
+    noTimezoneMessage:
+      'GPS found you, but the built-in time zone map could not be read. Free up some storage and try again, or add a location yourself.',
     denied: 'Location access is off, so Duskarc uses saved places only.',
     enterCoordinates: 'Enter coordinates',
     staleLocating:
       'These times are for your position {{age}} ago. Finding a new one…',
     staleFailed:
       'No new GPS position. These times are for where you were {{age}} ago.',
+    staleNoTimezone:
+      'The time zone of your new position could not be read. These times are for where you were {{age}} ago.',
   },
   discard: {
     title: 'Discard your changes?',

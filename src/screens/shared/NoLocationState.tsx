@@ -10,12 +10,25 @@ import { useServices } from '@/services';
 import { useGpsStore } from '@/stores/gps.store';
 import { placesStore } from '@/stores/places.store';
 
+const FAILURES = {
+  noPosition: {
+    icon: 'crosshairs-question',
+    titleKey: 'common.gps.failedTitle',
+    messageKey: 'common.gps.failedMessage',
+  },
+  noTimezone: {
+    icon: 'map-clock-outline',
+    titleKey: 'common.gps.noTimezoneTitle',
+    messageKey: 'common.gps.noTimezoneMessage',
+  },
+} as const;
+
 /** Says why there is no active location, and offers the ways to get one. */
 export const NoLocationState = () => {
   const { t } = useTranslation();
   const services = useServices();
   const permission = useGpsStore((gps) => gps.permission);
-  const hasGpsFailed = useGpsStore(({ status }) => status === 'failed');
+  const failure = useGpsStore((gps) => gps.failure);
   const hasPlaces = placesStore.useData(({ places }) => places.length > 0);
 
   if (permission === null) return null;
@@ -56,13 +69,10 @@ export const NoLocationState = () => {
       </EmptyState>
     );
   }
-  if (hasGpsFailed) {
+  if (failure) {
+    const { icon, titleKey, messageKey } = FAILURES[failure];
     return (
-      <EmptyState
-        icon="crosshairs-question"
-        title={t('common.gps.failedTitle')}
-        message={t('common.gps.failedMessage')}
-      >
+      <EmptyState icon={icon} title={t(titleKey)} message={t(messageKey)}>
         <Button
           label={t('common.retry')}
           onPress={() => locateDevice(services)}

@@ -4,6 +4,7 @@ import { locateDevice } from '@/actions/gps';
 import { Banner } from '@/components/Banner';
 import { MINUTE_MS } from '@/helpers/duration';
 import { formatDuration } from '@/helpers/format';
+import { useFixRenewal } from '@/hooks/useFixRenewal';
 import { useNowMs } from '@/hooks/useNowMs';
 import { useServices } from '@/services';
 import { useGpsStore } from '@/stores/gps.store';
@@ -12,20 +13,26 @@ import type { GpsFix } from '@/types/location';
 /** Driving for this long can shift event times by about a minute. */
 const MAX_FRESH_AGE_MS = 10 * MINUTE_MS;
 
+const FAILURE_MESSAGE_KEYS = {
+  noPosition: 'common.gps.staleFailed',
+  noTimezone: 'common.gps.staleNoTimezone',
+} as const;
+
 interface StaleFixBannerProps {
   gpsFix: GpsFix;
 }
 
-/** Warns while an old fix stands in for one that is pending or has failed. */
+/** Renews `gpsFix`, and warns if it is old because renewal is pending or has failed. */
 export const StaleFixBanner = ({ gpsFix }: StaleFixBannerProps) => {
   const { t } = useTranslation();
   const services = useServices();
-  const status = useGpsStore((gps) => gps.status);
+  const failure = useGpsStore((gps) => gps.failure);
   const ageMs = useNowMs() - Date.parse(gpsFix.at);
-  if (status === 'located' || ageMs <= MAX_FRESH_AGE_MS) return null;
+  useFixRenewal(ageMs);
+  if (ageMs <= MAX_FRESH_AGE_MS) return null;
 
   const age = formatDuration(ageMs);
-  if (status !== 'failed')
+  if (!failure)
     return (
       <Banner
         icon="satellite-variant"
@@ -35,7 +42,7 @@ export const StaleFixBanner = ({ gpsFix }: StaleFixBannerProps) => {
   return (
     <Banner
       icon="crosshairs-question"
-      message={t('common.gps.staleFailed', { age })}
+      message={t(FAILURE_MESSAGE_KEYS[failure], { age })}
       actions={[
         { label: t('common.retry'), onPress: () => locateDevice(services) },
       ]}
