@@ -1,7 +1,7 @@
 import { useEffect, useMemo } from 'react';
 import { Gesture } from 'react-native-gesture-handler';
 import { clamp, interpolate, useSharedValue } from 'react-native-reanimated';
-import { scheduleOnRN } from 'react-native-worklets';
+import { scheduleOnRN, scheduleOnUI } from 'react-native-worklets';
 
 import { MINUTE_MS } from '@/helpers/duration';
 
@@ -22,7 +22,7 @@ interface ScrubGestureOptions {
 
 /**
  * Moves `cursorMs` on the UI thread, so the strip follows the finger however
- * long React takes. At most one `onScrub` call is queued at any time.
+ * long React takes. During a drag, at most one `onScrub` call is queued.
  */
 export const useScrubGesture = ({
   instantMs,
@@ -34,26 +34,36 @@ export const useScrubGesture = ({
   const cursorMs = useSharedValue(instantMs);
   const reportedMs = useSharedValue(instantMs);
   const isDragging = useSharedValue(false);
-  const isReportQueued = useSharedValue(false);
+  const queuedReportCount = useSharedValue(0);
 
+  // Runs on the UI thread: a read from JavaScript blocks and races the gesture.
   useEffect(() => {
-    if (isDragging.get() || isReportQueued.get()) return;
-    cursorMs.set(instantMs);
-    reportedMs.set(instantMs);
-  }, [instantMs, cursorMs, reportedMs, isDragging, isReportQueued]);
+    scheduleOnUI(() => {
+      'worklet';
+      if (queuedReportCount.get() > 0) return;
+      reportedMs.set(instantMs);
+      if (!isDragging.get()) cursorMs.set(instantMs);
+    });
+  }, [instantMs, cursorMs, reportedMs, isDragging, queuedReportCount]);
 
   const gesture = useMemo(() => {
     const deliverReport = (minuteMs: number) => {
-      isReportQueued.set(false);
       onScrub(minuteMs);
+      scheduleOnUI(acknowledgeReport);
     };
     const reportCursor = () => {
       'worklet';
       const minuteMs = Math.round(cursorMs.get() / MINUTE_MS) * MINUTE_MS;
       if (minuteMs === reportedMs.get()) return;
       reportedMs.set(minuteMs);
-      isReportQueued.set(true);
+      queuedReportCount.set(queuedReportCount.get() + 1);
       scheduleOnRN(deliverReport, minuteMs);
+    };
+    const acknowledgeReport = () => {
+      'worklet';
+      queuedReportCount.set(queuedReportCount.get() - 1);
+      // A finger that has since stopped sends no further event.
+      if (isDragging.get()) reportCursor();
     };
 
     return Gesture.Pan()
@@ -70,7 +80,7 @@ export const useScrubGesture = ({
         cursorMs.set(
           clamp(cursorMs.get() - changeX * gainMsPerPoint, minMs, maxMs),
         );
-        if (!isReportQueued.get()) reportCursor();
+        if (queuedReportCount.get() === 0) reportCursor();
       })
       .onEnd(() => {
         reportCursor();
@@ -84,7 +94,7 @@ export const useScrubGesture = ({
     cursorMs,
     reportedMs,
     isDragging,
-    isReportQueued,
+    queuedReportCount,
   ]);
 
   return { gesture, cursorMs };

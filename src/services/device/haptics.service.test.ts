@@ -1,8 +1,18 @@
-import { selectionAsync } from 'expo-haptics';
+import { performAndroidHapticsAsync, selectionAsync } from 'expo-haptics';
+import { Platform } from 'react-native';
 
 import { createHapticsService } from './haptics.service';
 
-jest.mock('expo-haptics', () => ({ selectionAsync: jest.fn() }));
+jest.mock('expo-haptics', () => ({
+  ...jest.requireActual('expo-haptics'),
+  performAndroidHapticsAsync: jest.fn(),
+  selectionAsync: jest.fn(),
+}));
+
+const playNativeTick = Platform.select({
+  android: performAndroidHapticsAsync,
+  ios: selectionAsync,
+});
 
 describe('createHapticsService', () => {
   it.each([
@@ -16,6 +26,6 @@ describe('createHapticsService', () => {
     jest.advanceTimersByTime(intervalMs);
     haptics.playTick();
 
-    expect(selectionAsync).toHaveBeenCalledTimes(expectedCount);
+    expect(playNativeTick).toHaveBeenCalledTimes(expectedCount);
   });
 });
