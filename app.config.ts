@@ -37,11 +37,13 @@ const config: ExpoConfig = {
     // Without it, Android 12 and later deliver motion samples at 5 Hz.
     permissions: ['android.permission.HIGH_SAMPLING_RATE_SENSORS'],
     blockedPermissions: [
+      'android.permission.ACCESS_WIFI_STATE',
       'android.permission.ACTIVITY_RECOGNITION',
       'android.permission.READ_CALENDAR',
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.RECORD_AUDIO',
       'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.VIBRATE',
       'android.permission.WRITE_CALENDAR',
       'android.permission.WRITE_EXTERNAL_STORAGE',
     ],
@@ -76,8 +78,12 @@ const config: ExpoConfig = {
           'Duskarc draws the sun, moon and Milky Way over the live camera image. Nothing is recorded.',
         microphonePermission: false,
         recordAudioAndroid: false,
+        barcodeScannerEnabled: false,
       },
     ],
+    // Android would mirror the layout in a right-to-left locale but not the
+    // charts, which puts the scrubber's cursor on the wrong time.
+    ['expo-localization', { supportsRTL: false }],
     [
       'expo-location',
       {
