@@ -20,28 +20,21 @@ const findFreePort = async (): Promise<number> => {
 
 const isResponding = (url: string): Promise<boolean> =>
   fetch(`${url}/status`).then(
-    ({ ok }) => ok,
+    () => true,
     () => false,
   );
 
-/** Serves the Expo project in `projectDirectory` until `stop` or process exit. */
-export const startDevServer = async (
-  projectDirectory: string,
-  extraArguments: string[] = [],
+export const EXPO_CLI_PATH = require.resolve('expo/bin/cli');
+
+/** Runs an Expo CLI server on a free port until `stop` or process exit. */
+export const startExpoServer = async (
+  cliArguments: string[],
 ): Promise<DevServer> => {
   const port = await findFreePort();
   const url = `http://localhost:${port}`;
   const child = spawn(
     process.execPath,
-    [
-      require.resolve('expo/bin/cli'),
-      'start',
-      projectDirectory,
-      '--offline',
-      '--port',
-      String(port),
-      ...extraArguments,
-    ],
+    [EXPO_CLI_PATH, ...cliArguments, '--port', String(port)],
     // CI mode turns off file watching and prompts.
     {
       env: { ...process.env, CI: '1' },
@@ -53,8 +46,13 @@ export const startDevServer = async (
 
   while (!(await isResponding(url))) {
     if (child.exitCode !== null)
-      throw new Error(`expo start exited with code ${child.exitCode}`);
+      throw new Error(
+        `expo ${cliArguments[0]} exited with code ${child.exitCode}`,
+      );
     await delay(POLL_INTERVAL_MS);
   }
   return { url, stop };
 };
+
+export const startDevServer = (projectDirectory: string): Promise<DevServer> =>
+  startExpoServer(['start', projectDirectory, '--offline']);
