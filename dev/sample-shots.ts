@@ -24,7 +24,7 @@ export const createShot = (
 export const MOONRISE_SHOT: Shot = {
   ...createShot(
     'Moonrise over the Windows',
-    '2027-05-20T02:10Z',
+    '2027-05-20T02:35Z',
     BALANCED_ROCK,
     '400 mm, tripod low.\nPark at the second lay-by and walk north.',
   ),

@@ -56,6 +56,11 @@ export const scenes: Scene[] = [
     variants: ['small'],
   },
   {
+    name: 'shots-take-from-sky',
+    ...aimFinder(118, 2),
+    prepare: (page) => pressButton(page, 'Take from Sky'),
+  },
+  {
     name: 'shots-finder-offline-errors',
     ...finder,
     scenario: { isOnline: false },

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 
 import { isSameSite } from '@/helpers/shots/saved-shots';
+import { setSkyMode, skyStore } from '@/stores/sky.store';
 import type { NamedSite, Site } from '@/types/location';
 
 import { activateSite } from './active-location';
@@ -25,7 +26,10 @@ export const openShot = (shotId: string): void =>
 export const openShotEditor = (shotId: string): void =>
   router.navigate(`/shots/${shotId}/edit`);
 
-export const openSkyFromFinder = (): void => {
+/** The dial has no crosshair, so the sky map replaces it. */
+export const openSkyFromFinder = async (): Promise<void> => {
+  await skyStore.hydrate();
+  if (skyStore.getData().mode === 'dial') void setSkyMode('map');
   dismissToTabs();
   router.navigate('/sky');
 };

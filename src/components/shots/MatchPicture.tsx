@@ -33,6 +33,7 @@ export const MatchPicture = ({ search, match }: MatchPictureProps) => {
       instantMs={match.instantMs}
       azimuthDeg={target.azimuthDeg}
       size={SIZE}
+      horizonY={SIZE / 2 + layout.horizonY}
     >
       <Svg width={SIZE} height={SIZE} viewBox={VIEW_BOX}>
         <Polyline
@@ -44,7 +45,7 @@ export const MatchPicture = ({ search, match }: MatchPictureProps) => {
         />
         <MatchBody body={body} layout={layout} />
         {/* Translucent, so that a body below the target stays visible. */}
-        <G fill={palette.dark} stroke={palette.outline} opacity={0.85}>
+        <G fill={palette.dark} stroke={palette.outline} opacity={0.8}>
           {target.landmark && <Path d={LANDMARK_PATH} />}
           <Rect x={-SIZE / 2} y={layout.horizonY} width={SIZE} height={SIZE} />
         </G>

@@ -14,6 +14,8 @@ interface SkyTileProps {
   /** The direction faced; that of the sun by default. */
   azimuthDeg?: number;
   size: number;
+  /** From the top of the tile; its bottom edge by default. */
+  horizonY?: number;
   children: ReactNode;
 }
 
@@ -23,6 +25,7 @@ export const SkyTile = ({
   instantMs,
   azimuthDeg,
   size,
+  horizonY = size,
   children,
 }: SkyTileProps) => {
   const palette = usePalette();
@@ -44,21 +47,21 @@ export const SkyTile = ({
   return (
     <View
       aria-hidden
-      className="overflow-hidden rounded-lg border border-outline"
+      className="items-center justify-center overflow-hidden rounded-lg border border-outline"
+      style={{ width: size, height: size }}
     >
       <LinearGradient
         colors={[firstColor, secondColor, ...otherColors]}
         start={{ x: 0, y: 1 }}
         end={{ x: 0, y: 0 }}
         style={{
+          position: 'absolute',
+          top: 0,
           width: size,
-          height: size,
-          alignItems: 'center',
-          justifyContent: 'center',
+          height: Math.min(horizonY, size),
         }}
-      >
-        {children}
-      </LinearGradient>
+      />
+      <View>{children}</View>
     </View>
   );
 };

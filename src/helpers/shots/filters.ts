@@ -16,8 +16,8 @@ const PREDICATES: Record<MatchFilter, (match: ShotMatch) => boolean> = {
 };
 
 export const FILTERS_BY_BODY: Record<Body, MatchFilter[]> = {
-  sun: ['goldenOrBlueHour', 'weekend'],
-  moon: ['nearFullMoon', 'goldenOrBlueHour', 'weekend'],
+  sun: ['weekend', 'goldenOrBlueHour'],
+  moon: ['nearFullMoon', 'weekend', 'goldenOrBlueHour'],
   core: ['weekend'],
 };
 

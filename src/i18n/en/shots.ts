@@ -27,7 +27,7 @@ export const shots = {
     impreciseGps:
       'Your GPS position may be {{accuracy}} out, enough to miss a landmark this near. Plan from a saved place instead.',
     takeFromSky: 'Take from Sky',
-    takeFromSkyHint: 'Aim the crosshair, then tap “Find a shot here”.',
+    takeFromSkyHint: 'Aim the camera or sky map, then tap “Find a shot here”.',
     tolerance: 'Tolerance',
     toleranceHint: 'The sun and the moon are each about 0.5° wide.',
     period: 'Dates',

@@ -15,7 +15,7 @@ interface DirectionFieldsProps {
 export const DirectionFields = ({ getFieldProps }: DirectionFieldsProps) => {
   const { t } = useTranslation();
   const takeFromSky = () => {
-    openSkyFromFinder();
+    void openSkyFromFinder();
     showToast({ kind: 'info', message: t('shots.finder.takeFromSkyHint') });
   };
 

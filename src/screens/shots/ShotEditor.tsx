@@ -10,7 +10,7 @@ import { Icon } from '@/components/Icon';
 import { PageHeader } from '@/components/PageHeader';
 import { PageScroll } from '@/components/PageScroll';
 import { TextField } from '@/components/TextField';
-import { formatCoordinates, joinFacts } from '@/helpers/format';
+import { formatCoordinates } from '@/helpers/format';
 import { validateShotDraft } from '@/helpers/shots/saved-shots';
 import { formatShotTime } from '@/helpers/shots/shot-text';
 import { useFormExit } from '@/hooks/useFormExit';
@@ -69,9 +69,8 @@ export const ShotEditor = ({
           title={formatShotTime(shot, clockFormat)}
           icon={<Icon name="calendar-clock" size={20} color="accent" />}
         >
-          <AppText color="muted">
-            {joinFacts(shot.site.name, formatCoordinates(shot.site))}
-          </AppText>
+          <AppText color="muted">{shot.site.name}</AppText>
+          <AppText color="muted">{formatCoordinates(shot.site)}</AppText>
         </Card>
         <TextField
           label={t('shots.editor.title')}

@@ -11,6 +11,9 @@ import { useNowMs } from '@/hooks/useNowMs';
 import { usePreferences } from '@/hooks/usePreferences';
 import type { Shot } from '@/types/shot';
 
+/** In screen heights. The default of 21 would mount about 180 rows. */
+const RENDER_WINDOW_SIZE = 5;
+
 interface ShotListProps {
   upcoming: Shot[];
   past: Shot[];
@@ -59,6 +62,7 @@ export const ShotList = ({
           />
         </EmptyState>
       }
+      windowSize={RENDER_WINDOW_SIZE}
       contentContainerClassName={PAGE_CONTENT_CLASSES}
     />
   );
