@@ -16,10 +16,10 @@ const CORE_DISTANCE_LIGHT_YEARS = 26_000;
 const DEGREES_PER_HOUR = 15;
 const POLAR_AXIS_INDEX = 2;
 
-/** Ten-point Lagrange interpolation of a midpoint: the weights at ±1, ±3, … ±9. */
-const MIDPOINT_WEIGHTS = [39690, -8820, 2268, -405, 35].map(
-  (numerator) => numerator / 65536,
-);
+/** 16-point Lagrange interpolation of a midpoint: the weights at ±1, ±3, … ±15. */
+const MIDPOINT_WEIGHTS = [
+  41409225, -10735725, 3864861, -1254825, 325325, -61425, 7425, -429,
+].map((numerator) => numerator / 2 ** 26);
 const MAX_MOON_SAMPLE_COUNT = 32;
 
 const ENGINE_BODIES = {

@@ -7,6 +7,7 @@ import type { Body } from './types';
 
 /** Eleven years of daily samples. */
 const MAX_SAMPLE_COUNT = 4096;
+const MAX_SEGMENT_COUNT = 64;
 
 /** The coefficients of a cubic polynomial, by power. */
 interface Cubic {
@@ -16,26 +17,31 @@ interface Cubic {
   cubic: number;
 }
 
-/** The motion from sample `index` to the next sample. */
+/** The motion from one sample to the next. */
 interface Segment {
-  index: number;
   x: Cubic;
   y: Cubic;
   z: Cubic;
 }
 
-/** Fits the cubic through four values at −1, 0, 1 and 2. */
-const fitCubic = (
-  previous: number,
-  start: number,
-  end: number,
-  next: number,
-): Cubic => ({
-  constant: start,
-  linear: end - previous / 3 - start / 2 - next / 6,
-  quadratic: (previous + end) / 2 - start,
-  cubic: (next - previous) / 6 + (start - end) / 2,
-});
+/**
+ * Fits the Hermite cubic from offset 0 to offset 1. Its end slopes are
+ * five-point central differences.
+ */
+const fitCubic = (getValue: (offset: number) => number): Cubic => {
+  const previous = getValue(-1);
+  const start = getValue(0);
+  const end = getValue(1);
+  const next = getValue(2);
+  const startSlope = (8 * (end - previous) - (next - getValue(-2))) / 12;
+  const endSlope = (8 * (next - start) - (getValue(3) - previous)) / 12;
+  return {
+    constant: start,
+    linear: startSlope,
+    quadratic: 3 * (end - start) - 2 * startSlope - endSlope,
+    cubic: startSlope + endSlope - 2 * (end - start),
+  };
+};
 
 const evaluateCubic = (
   { constant, linear, quadratic, cubic }: Cubic,
@@ -45,29 +51,26 @@ const evaluateCubic = (
 
 const createInterpolator = (body: Body, sampleStepMs: number) => {
   const getCachedSample = createBoundedCache<number, Vector>(MAX_SAMPLE_COUNT);
+  const getCachedSegment = createBoundedCache<number, Segment>(
+    MAX_SEGMENT_COUNT,
+  );
   const computeSample = (index: number) =>
     computeEphemerisSample(body, index * sampleStepMs);
 
   const fitSegment = (index: number): Segment => {
-    const previous = getCachedSample(index - 1, computeSample);
-    const start = getCachedSample(index, computeSample);
-    const end = getCachedSample(index + 1, computeSample);
-    const next = getCachedSample(index + 2, computeSample);
+    const getSample = (offset: number) =>
+      getCachedSample(index + offset, computeSample);
     return {
-      index,
-      x: fitCubic(previous.x, start.x, end.x, next.x),
-      y: fitCubic(previous.y, start.y, end.y, next.y),
-      z: fitCubic(previous.z, start.z, end.z, next.z),
+      x: fitCubic((offset) => getSample(offset).x),
+      y: fitCubic((offset) => getSample(offset).y),
+      z: fitCubic((offset) => getSample(offset).z),
     };
   };
-
-  // Consecutive calls nearly always fall in the same segment.
-  let segment: Segment | undefined;
 
   return (instantMs: number): Vector => {
     const index = Math.floor(instantMs / sampleStepMs);
     const fraction = instantMs / sampleStepMs - index;
-    if (segment?.index !== index) segment = fitSegment(index);
+    const segment = getCachedSegment(index, fitSegment);
     return {
       x: evaluateCubic(segment.x, fraction),
       y: evaluateCubic(segment.y, fraction),
