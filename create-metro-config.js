@@ -2,7 +2,10 @@ const path = require('node:path');
 const { getDefaultConfig } = require('expo/metro-config');
 const { withNativeWind } = require('nativewind/metro');
 
-/** Returns the Metro config of one of the repository's Expo project roots. */
+/**
+ * Returns the Metro config of one of the repository's Expo project roots. Run
+ * Expo in `projectRoot`: from elsewhere, NativeWind drops all native styles.
+ */
 exports.createMetroConfig = (projectRoot) => {
   const config = getDefaultConfig(projectRoot);
   config.watchFolders = [__dirname];

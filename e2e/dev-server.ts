@@ -28,6 +28,7 @@ export const EXPO_CLI_PATH = require.resolve('expo/bin/cli');
 
 /** Runs an Expo CLI server on a free port until `stop` or process exit. */
 export const startExpoServer = async (
+  projectDirectory: string,
   cliArguments: string[],
 ): Promise<DevServer> => {
   const port = await findFreePort();
@@ -37,6 +38,7 @@ export const startExpoServer = async (
     [EXPO_CLI_PATH, ...cliArguments, '--port', String(port)],
     // CI mode turns off file watching and prompts.
     {
+      cwd: projectDirectory,
       env: { ...process.env, CI: '1' },
       stdio: ['ignore', 'ignore', 'inherit'],
     },
@@ -55,4 +57,4 @@ export const startExpoServer = async (
 };
 
 export const startDevServer = (projectDirectory: string): Promise<DevServer> =>
-  startExpoServer(['start', projectDirectory, '--offline']);
+  startExpoServer(projectDirectory, ['start', '--offline']);
