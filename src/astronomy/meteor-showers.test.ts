@@ -33,7 +33,7 @@ describe('findMeteorPeak', () => {
     );
   });
 
-  it('finds each shower once a year', () => {
+  it('finds each shower once, on its date in the IMO calendar of 2026', () => {
     const peaks = listDates('2026-01-01', 365).flatMap((date) => {
       const peak = findPeakOnDate(date);
       return peak ? [`${date} ${peak.shower.name}`] : [];
@@ -43,7 +43,7 @@ describe('findMeteorPeak', () => {
       '2026-01-03 quadrantids',
       '2026-04-22 lyrids',
       '2026-05-06 etaAquariids',
-      '2026-07-30 deltaAquariids',
+      '2026-07-31 deltaAquariids',
       '2026-08-13 perseids',
       '2026-10-21 orionids',
       '2026-11-17 leonids',

@@ -11,15 +11,15 @@ import { findRoot } from './root-finding';
 import type { HorizontalCoordinates, Interval, Observer } from './types';
 
 /**
- * From the working list of the International Meteor Organization. Angles are
- * J2000, and `solarLongitudeDeg` is that of the peak.
+ * From the working list in the 2026 calendar of the International Meteor
+ * Organization. Angles are J2000, and `solarLongitudeDeg` is that of the peak.
  */
 const METEOR_SHOWERS = [
   {
     name: 'quadrantids',
     solarLongitudeDeg: 283.15,
     radiant: toEquatorialVector(230, 49),
-    zenithalHourlyRate: 110,
+    zenithalHourlyRate: 80,
   },
   {
     name: 'lyrids',
@@ -35,7 +35,7 @@ const METEOR_SHOWERS = [
   },
   {
     name: 'deltaAquariids',
-    solarLongitudeDeg: 127,
+    solarLongitudeDeg: 128,
     radiant: toEquatorialVector(340, -16),
     zenithalHourlyRate: 25,
   },
