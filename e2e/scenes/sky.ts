@@ -15,6 +15,7 @@ const DAYLIGHT = { frozenTime: '2027-05-12T23:30Z' };
 const GOLDEN_HOUR = { frozenTime: '2027-05-13T01:58Z' };
 const BLUE_HOUR = { frozenTime: '2027-05-09T02:42Z' };
 const MOONLIGHT = { frozenTime: '2027-05-24T08:30Z' };
+const CONJUNCTION = { frozenTime: '2027-05-07T02:05Z' };
 const FACING_SUN = { ...DAYLIGHT, phoneAzimuthDeg: 266, phoneAltitudeDeg: 19 };
 
 const openSky = (
@@ -41,6 +42,7 @@ export const scenes: Scene[] = [
   { name: 'sky-map-daylight', ...openMap(DAYLIGHT), variants: ['red'] },
   { name: 'sky-map-golden-hour', ...openMap(GOLDEN_HOUR) },
   { name: 'sky-map-blue-hour', ...openMap(BLUE_HOUR) },
+  { name: 'sky-map-conjunction', ...openMap(CONJUNCTION) },
   { name: 'sky-map-moonlight', ...openMap(MOONLIGHT), variants: ['red'] },
   {
     name: 'sky-map-southern',

@@ -6,7 +6,7 @@ import type { Marker } from './markers';
 import type { Point, Rectangle } from './projection';
 
 const MAX_LABEL_COUNT = 14;
-const BODY_LABEL_GAP = 22;
+const BODY_LABEL_GAP = 9;
 const SMALL_LABEL_GAP = 6;
 const POINT_CLEARANCE = { width: 26, height: 26 };
 /** Wide enough to reserve the whole axis between compass labels. */
@@ -52,20 +52,27 @@ const isOverlapping = (first: Box, second: Box): boolean =>
   Math.abs(first.x - second.x) < (first.width + second.width) / 2 &&
   Math.abs(first.y - second.y) < (first.height + second.height) / 2;
 
-// SVG text cannot be measured before it is drawn, so widths are estimates.
-const createMarkerLabel = (marker: Marker, area: Rectangle): SkyLabel => {
+/** Returns the label above, below, right and left of `marker`, within `area`. */
+const listMarkerLabels = (marker: Marker, area: Rectangle): SkyLabel[] => {
+  // SVG text cannot be measured before it is drawn, so widths are estimates.
   const width = marker.label.length * 6.1 + 22;
-  const distance = marker.radius + BODY_LABEL_GAP;
-  const fitsAbove = marker.y - distance - BODY_LABEL_HEIGHT / 2 >= area.y;
-  return {
+  const height = BODY_LABEL_HEIGHT;
+  const distanceX = marker.radius + BODY_LABEL_GAP + width / 2;
+  const distanceY = marker.radius + BODY_LABEL_GAP + height / 2;
+  return [
+    { x: marker.x, y: marker.y - distanceY },
+    { x: marker.x, y: marker.y + distanceY },
+    { x: marker.x + distanceX, y: marker.y },
+    { x: marker.x - distanceX, y: marker.y },
+  ].map(({ x, y }) => ({
     id: marker.body,
     kind: 'marker',
     text: marker.label,
-    x: clamp(marker.x, area.x + width / 2, area.x + area.width - width / 2),
-    y: marker.y + (fitsAbove ? -distance : distance),
+    x: clamp(x, area.x + width / 2, area.x + area.width - width / 2),
+    y: clamp(y, area.y + height / 2, area.y + area.height - height / 2),
     width,
-    height: BODY_LABEL_HEIGHT,
-  };
+    height,
+  }));
 };
 
 const createSmallLabel = (
@@ -89,35 +96,39 @@ const createSmallLabel = (
 
 /**
  * Labels each marker in `area`, then the hours and the stars that fit without
- * covering anything.
+ * covering anything. No label covers a marker or another label.
  */
 export const layOutLabels = (
   { markers, arcs, stars, compassLabels, reservedPoints }: LabelSources,
   area: Rectangle,
   hasMarkerLabels: boolean,
 ): SkyLabel[] => {
+  const markerBoxes = markers.map(({ x, y, radius }) => ({
+    x,
+    y,
+    width: 2 * radius,
+    height: 2 * radius,
+  }));
   const obstacles: Box[] = [
-    ...markers.map(({ x, y, radius }) => ({
-      x,
-      y,
-      width: 2 * radius,
-      height: 2 * radius,
-    })),
+    ...markerBoxes,
     ...compassLabels.map(({ x, y }) => ({ x, y, ...COMPASS_CLEARANCE })),
     ...reservedPoints.map(({ x, y }) => ({ x, y, ...POINT_CLEARANCE })),
   ];
   const labels: SkyLabel[] = [];
-  const isFree = (label: SkyLabel) =>
-    !obstacles.some((obstacle) => isOverlapping(obstacle, label)) &&
+  const isClearOf = (boxes: Box[], label: SkyLabel) =>
+    !boxes.some((box) => isOverlapping(box, label)) &&
     !labels.some(
       (other) => other.id === label.id || isOverlapping(other, label),
     );
 
   for (const marker of hasMarkerLabels ? markers : []) {
     if (!containsPoint(area, marker)) continue;
-    const label = createMarkerLabel(marker, area);
-    const flipped = { ...label, y: 2 * marker.y - label.y };
-    labels.push([label, flipped].find(isFree) ?? label);
+    const options = listMarkerLabels(marker, area);
+    const label =
+      options.find((option) => isClearOf(obstacles, option)) ??
+      // Beside a low marker, a label hides less of the compass than below it.
+      options.findLast((option) => isClearOf(markerBoxes, option));
+    if (label) labels.push(label);
   }
 
   const [subjectHours = [], ...otherHours] = arcs.map(({ body, hourLabels }) =>
@@ -132,7 +143,8 @@ export const layOutLabels = (
   ];
   for (const label of candidates) {
     if (labels.length === MAX_LABEL_COUNT) break;
-    if (containsBox(area, label) && isFree(label)) labels.push(label);
+    if (containsBox(area, label) && isClearOf(obstacles, label))
+      labels.push(label);
   }
   return labels;
 };
