@@ -33,8 +33,11 @@ export const SkyPreview = ({
   body,
 }: SkyPreviewProps) => {
   const { t } = useTranslation();
-  const scene = createSkyScene(site, instantMs, timeFormat);
-  const subject = body ? scene.bodies[body] : selectSubject(scene);
+  const scene = {
+    ...createSkyScene(site, instantMs, timeFormat),
+    subjectBody: body,
+  };
+  const subject = selectSubject(scene);
 
   return (
     <Figure

@@ -4,7 +4,7 @@ import { i18n } from '@/i18n';
 import { formatAngle, formatBearing, joinFacts } from '../format';
 
 /** "21.4° high" or "12.6° below". */
-export const describeAltitude = (altitudeDeg: number): string =>
+const describeAltitude = (altitudeDeg: number): string =>
   i18n.t(altitudeDeg < 0 ? 'skyScene.below' : 'skyScene.high', {
     angle: formatAngle(Math.abs(altitudeDeg)),
   });

@@ -66,7 +66,6 @@ describe('createSkyScene', () => {
 
   it('keeps the moon’s arc whole across midnight', () => {
     // The moon rises shortly after 11:00 on 11 May and sets at 01:49.
-
     const { hourMarks } = createScene('2027-05-12T06:30Z').bodies.moon.arc;
     expect([hourMarks[0].label, hourMarks.at(-1).label]).toEqual([
       '12:00',
@@ -87,6 +86,15 @@ describe('projectScene', () => {
 
     expect(findMarker(frame, 'core')).toBeUndefined();
     expect(frame.arcs.find(({ body }) => body === 'core').path).toBe('');
+  });
+
+  it('draws the arc of `subjectBody` in a daylight preview', () => {
+    const scene = { ...createScene('2027-05-12T21:00Z'), subjectBody: 'moon' };
+    const view = createPreviewView(scene.bodies.moon, VIEWPORT);
+
+    expect(projectScene(scene, view, 'preview').arcs).toMatchObject([
+      { body: 'moon' },
+    ]);
   });
 
   it('draws no star below the horizon', () => {

@@ -45,6 +45,8 @@ export interface SkyScene {
   galacticAxes: FrameAxes;
   /** The moon's axis points within 2° of it. */
   eclipticPole: Vector;
+  /** Overrides the choice of `selectSubject`. */
+  subjectBody?: Body;
 }
 
 export const createSkyScene = (
@@ -94,7 +96,8 @@ export const createSkyScene = (
  * Returns the body worth facing: the sun by day and twilight, else the core,
  * else the moon, else whichever is closest below the horizon.
  */
-export const selectSubject = ({ bodies }: SkyScene): SceneBody => {
+export const selectSubject = ({ bodies, subjectBody }: SkyScene): SceneBody => {
+  if (subjectBody) return bodies[subjectBody];
   const { sun, moon, core } = bodies;
   if (sun.altitudeDeg > MIN_SUBJECT_SUN_ALTITUDE_DEG) return sun;
   if (core.isUp) return core;
