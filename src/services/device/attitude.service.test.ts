@@ -38,6 +38,7 @@ const isIos = Platform.OS === 'ios';
 const service = createAttitudeService();
 
 const flushPromises = () => new Promise((resolve) => setTimeout(resolve));
+const waitForFrame = () => new Promise(requestAnimationFrame);
 
 const startMotion = async (uiOrientation = Orientation.PORTRAIT_UP) => {
   const remove = jest.fn();
@@ -52,7 +53,10 @@ const startMotion = async (uiOrientation = Orientation.PORTRAIT_UP) => {
     onSample,
     remove,
     stopMotion,
-    emitMotion: DeviceMotion.addListener.mock.lastCall[0],
+    emitMotion: (measurement) => {
+      DeviceMotion.addListener.mock.lastCall[0](measurement);
+      return waitForFrame();
+    },
   };
 };
 
@@ -72,7 +76,7 @@ describe('watchMotion', () => {
         UI_ORIENTATIONS[screenRotationDeg],
       );
 
-      emitMotion({ rotation, orientation });
+      await emitMotion({ rotation, orientation });
 
       const { forward, up } = computeAttitude(
         onSample.mock.lastCall[0],
@@ -88,13 +92,16 @@ describe('watchMotion', () => {
 
   it('drops a sample without a rotation', async () => {
     const { onSample, emitMotion } = await startMotion();
-    emitMotion({ orientation: 0 });
+    await emitMotion({ orientation: 0 });
     expect(onSample).not.toHaveBeenCalled();
   });
 
   it('drops a sample in gimbal lock only on Android', async () => {
     const { onSample, emitMotion } = await startMotion();
-    emitMotion({ rotation: { ...FLAT, beta: Math.PI / 2 }, orientation: 0 });
+    await emitMotion({
+      rotation: { ...FLAT, beta: Math.PI / 2 },
+      orientation: 0,
+    });
     expect(onSample).toHaveBeenCalledTimes(isIos ? 1 : 0);
   });
 
@@ -104,9 +111,31 @@ describe('watchMotion', () => {
     addOrientationChangeListener.mock.lastCall?.[0]({
       orientationInfo: { orientation: Orientation.PORTRAIT_DOWN },
     });
-    emitMotion({ rotation: FLAT, orientation: 90 });
+    await emitMotion({ rotation: FLAT, orientation: 90 });
 
     expect(onSample.mock.lastCall[0].screenRotationDeg).toBe(isIos ? 180 : 90);
+  });
+
+  it('delivers only the latest of the samples within one frame', async () => {
+    const { onSample, emitMotion } = await startMotion();
+
+    await Promise.all(
+      [1, 2, 3].map((alpha) =>
+        emitMotion({ rotation: { ...FLAT, alpha }, orientation: 0 }),
+      ),
+    );
+
+    expect(onSample.mock.calls).toMatchObject([[{ rotation: { alpha: 3 } }]]);
+  });
+
+  it('discards a pending sample when stopped', async () => {
+    const { onSample, emitMotion, stopMotion } = await startMotion();
+    const pendingFrame = emitMotion({ rotation: FLAT, orientation: 0 });
+
+    stopMotion();
+    await pendingFrame;
+
+    expect(onSample).not.toHaveBeenCalled();
   });
 
   it('requests 30 samples a second', async () => {

@@ -7,6 +7,8 @@ import {
 import { DeviceMotion, Magnetometer } from 'expo-sensors';
 import { Platform } from 'react-native';
 
+import type { MotionSample } from '@/helpers/sky/attitude';
+
 import { type AttitudeService, MOTION_SAMPLE_INTERVAL_MS } from '../attitude';
 
 /** The best of the levels 0 to 3. On iOS it means within 20°. */
@@ -51,6 +53,29 @@ const watchIosMotion: AttitudeService['watchMotion'] = (onSample) => {
   };
 };
 
+/**
+ * Delivers at most one sample a frame. expo-sensors queues every sample, so a
+ * render that outlasts the sample interval would otherwise lag without bound.
+ */
+const watchLatestMotion: AttitudeService['watchMotion'] = (onSample) => {
+  const watchPlatformMotion =
+    Platform.OS === 'ios' ? watchIosMotion : watchAndroidMotion;
+  let pendingSample: MotionSample | null = null;
+
+  const deliverSample = () => {
+    if (pendingSample) onSample(pendingSample);
+    pendingSample = null;
+  };
+  const stopMotion = watchPlatformMotion((sample) => {
+    if (!pendingSample) requestAnimationFrame(deliverSample);
+    pendingSample = sample;
+  });
+  return () => {
+    stopMotion();
+    pendingSample = null;
+  };
+};
+
 export const createAttitudeService = (): AttitudeService => ({
   // Without a magnetometer, iOS measures yaw from an arbitrary direction.
   isAvailable: async () =>
@@ -58,9 +83,7 @@ export const createAttitudeService = (): AttitudeService => ({
 
   watchMotion: (onSample) => {
     DeviceMotion.setUpdateInterval(MOTION_SAMPLE_INTERVAL_MS);
-    return Platform.OS === 'ios'
-      ? watchIosMotion(onSample)
-      : watchAndroidMotion(onSample);
+    return watchLatestMotion(onSample);
   },
 
   // The heading itself is unused: Android reverses it above the horizon.
