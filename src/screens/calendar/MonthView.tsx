@@ -20,6 +20,7 @@ import { StaleFixBanner } from '@/screens/shared/StaleFixBanner';
 import type { ActiveLocation } from '@/types/location';
 
 import { AdBanner } from '../ads/AdBanner';
+import { AdjacentMonthsPrefetch } from './AdjacentMonthsPrefetch';
 import { createMonthStep } from './month-step';
 import { NightPanel } from './NightPanel';
 import { NoCoreNotice } from './NoCoreNotice';
@@ -125,6 +126,7 @@ export const MonthView = ({
       <DetailColumn>
         <NightPanel site={location} date={panelDate} {...sheetProps} />
       </DetailColumn>
+      <AdjacentMonthsPrefetch site={location} month={month} />
     </View>
   );
 };
