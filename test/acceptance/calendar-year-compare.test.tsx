@@ -73,6 +73,12 @@ describe('Year', () => {
 
     expect(screen.getByText('No Milky Way core this year')).toBeOnTheScreen();
   });
+
+  it('gives darkness as the reason where the core culminates at 6°', async () => {
+    await renderView('Year', [{ ...AMMERSEE, lat: 55 }]);
+
+    expect(screen.getByText(/while the sky is dark\.$/)).toBeOnTheScreen();
+  });
 });
 
 describe('Compare', () => {

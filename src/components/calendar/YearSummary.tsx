@@ -44,11 +44,19 @@ export const YearSummary = ({
   const lastNight = nights.findLast(hasVisibleCore);
   const bestNight = findBestNight(nights);
   if (!firstNight || !lastNight || !bestNight) {
+    // From about 54° to 56° north the core is high enough, but never in darkness.
+    const isCoreTooLow = nights.every(({ noCoreReasons }) =>
+      noCoreReasons.includes('coreTooLow'),
+    );
     return (
       <SummaryCard
         symbol={<Icon name="weather-night" />}
         title={t('calendar.year.noCore')}
-        subtitle={t('night.noCoreReasons.coreTooLow')}
+        subtitle={t(
+          isCoreTooLow
+            ? 'night.noCoreReasons.coreTooLow'
+            : 'calendar.year.neverInDarkness',
+        )}
       />
     );
   }

@@ -72,6 +72,8 @@ export const calendar = {
     bestColumn: 'Best',
     bestOfMonth: 'Best night {{date}}, {{score}}',
     noCore: 'No Milky Way core this year',
+    neverInDarkness:
+      'The core is never high enough here while the sky is dark.',
   },
   compare: {
     filters: { all: 'All nights', weekends: 'Weekends only' },
