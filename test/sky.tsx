@@ -70,11 +70,16 @@ const performGesture = async (testId, start, end) => {
   await advanceTime();
 };
 
-export const dragSky = (testId, translationX, translationY) =>
+export const dragSky = (
+  testId,
+  translationX,
+  translationY,
+  numberOfPointers = 1,
+) =>
   performGesture(
     testId,
-    { translationX: 0, translationY: 0 },
-    { translationX, translationY },
+    { translationX: 0, translationY: 0, numberOfPointers },
+    { translationX, translationY, numberOfPointers },
   );
 
 export const pinchMap = (scale) =>

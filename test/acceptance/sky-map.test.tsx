@@ -55,6 +55,20 @@ describe('sky map', () => {
     expectCrosshair('315° NW · 40.0° high');
   });
 
+  it.each([
+    ['stops following the phone after a drag', 1, false],
+    ['keeps following the phone during a pinch', 2, true],
+  ])('%s', async (_, pointerCount, checked) => {
+    await renderMap();
+    await pressSwitch('Follow the phone');
+
+    await dragSky('map-pan', 12, 0, pointerCount);
+
+    expect(
+      screen.getByRole('switch', { name: 'Follow the phone', checked }),
+    ).toBeOnTheScreen();
+  });
+
   it('sends the direction of the crosshair to the shot finder', async () => {
     await renderMap();
 
@@ -88,6 +102,16 @@ describe('sky map', () => {
 
     expect(elements.length).toBeGreaterThan(90);
     expect(elements.length).toBeLessThanOrEqual(150);
+  });
+
+  it('draws every gradient in the reduced background', async () => {
+    const countGradients = (element) =>
+      element.findAll(({ type }) => /^RNSVG.*Gradient$/.test(type)).length;
+    await renderMap();
+
+    expect(countGradients(screen.getByTestId('sky-background'))).toBe(
+      countGradients(screen.getByLabelText(/^Sky map\./)),
+    );
   });
 });
 

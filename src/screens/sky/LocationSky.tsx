@@ -70,7 +70,6 @@ export const LocationSky = ({ location }: LocationSkyProps) => {
           <CameraMode
             location={location}
             deviceFix={deviceFix}
-
             isActive={isActive}
             isAligning={isAligning}
             onAligningChange={setIsAlignmentOpen}

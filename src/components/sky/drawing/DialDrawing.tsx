@@ -1,12 +1,5 @@
 import { Fragment, useId } from 'react';
-import {
-  Circle,
-  Defs,
-  Path,
-  RadialGradient,
-  Stop,
-  Svg,
-} from 'react-native-svg';
+import { Circle, Defs, Path, RadialGradient, Stop } from 'react-native-svg';
 
 import { formatAngle } from '@/helpers/format';
 import {
@@ -26,6 +19,7 @@ import { GlowLayer } from './GlowLayer';
 import { HaloLayer } from './HaloLayer';
 import { BASELINE_OFFSET, LabelLayer } from './LabelLayer';
 import { MarkerLayer } from './MarkerLayer';
+import { SkyCanvas } from './SkyCanvas';
 import { StarLayer } from './StarLayer';
 import { Stroke } from './Stroke';
 
@@ -119,12 +113,17 @@ export const DialDrawing = ({ frame }: DialProps) => {
   const palette = usePalette();
   const { view, markers, lighting } = frame;
 
-  return (
-    <Svg width={view.width} height={view.height}>
+  const background = (
+    <>
       <DialSky frame={frame} />
       <GlowLayer glows={frame.glows} />
-      <StarLayer batches={frame.starBatches} />
       <HaloLayer markers={markers} lighting={lighting} />
+    </>
+  );
+
+  return (
+    <SkyCanvas viewport={view} background={background}>
+      <StarLayer batches={frame.starBatches} />
       <DialScales frame={frame} />
       {markers.map((marker) => (
         <Stroke
@@ -138,6 +137,6 @@ export const DialDrawing = ({ frame }: DialProps) => {
       <ArcLayer arcs={frame.arcs} />
       <MarkerLayer markers={markers} moon={frame.moon} />
       <LabelLayer labels={frame.labels} darkness={lighting.darkness} />
-    </Svg>
+    </SkyCanvas>
   );
 };

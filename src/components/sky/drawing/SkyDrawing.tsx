@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Path, Svg } from 'react-native-svg';
+import { Path } from 'react-native-svg';
 
 import type { SkyFrame } from '@/helpers/sky/frame';
 import { usePalette } from '@/theme/PaletteProvider';
@@ -10,6 +10,7 @@ import { GlowLayer } from './GlowLayer';
 import { HaloLayer } from './HaloLayer';
 import { LabelLayer } from './LabelLayer';
 import { MarkerLayer } from './MarkerLayer';
+import { SkyCanvas } from './SkyCanvas';
 import { SkyGradient } from './SkyGradient';
 import { StarLayer } from './StarLayer';
 import { Stroke } from './Stroke';
@@ -30,8 +31,8 @@ export const SkyDrawing = ({ frame, children }: SkyDrawingProps) => {
   const { style, view, lighting, horizon, markers, moon } = frame;
   const isOverlay = style === 'camera' || style === 'alignment';
 
-  return (
-    <Svg width={view.width} height={view.height}>
+  const background = (
+    <>
       {style !== 'alignment' && (
         <SkyGradient
           frame={frame}
@@ -39,8 +40,13 @@ export const SkyDrawing = ({ frame, children }: SkyDrawingProps) => {
         />
       )}
       <GlowLayer glows={frame.glows} />
-      <StarLayer batches={frame.starBatches} />
       {!isOverlay && <HaloLayer markers={markers} lighting={lighting} />}
+    </>
+  );
+
+  return (
+    <SkyCanvas viewport={view} background={background}>
+      <StarLayer batches={frame.starBatches} />
       <ArcLayer arcs={frame.arcs} isOutlined={isOverlay} />
       <MarkerLayer
         markers={markers.filter(({ isUp }) => isUp)}
@@ -64,6 +70,6 @@ export const SkyDrawing = ({ frame, children }: SkyDrawingProps) => {
         labels={frame.labels}
         darkness={isOverlay ? 0 : lighting.darkness}
       />
-    </Svg>
+    </SkyCanvas>
   );
 };

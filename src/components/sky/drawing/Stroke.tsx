@@ -12,7 +12,9 @@ export const Stroke = ({ path, color, width, opacity = 1 }: StrokeProps) =>
   path !== '' && (
     <Path
       d={path}
-      fill="none"
+      // Without a fill, iOS builds a clip mask from the outline of the stroke.
+      fill={color}
+      fillOpacity={0}
       stroke={color}
       strokeWidth={width}
       strokeOpacity={opacity}

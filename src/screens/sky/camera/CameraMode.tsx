@@ -25,7 +25,6 @@ interface CameraModeProps {
 export const CameraMode = ({
   location,
   deviceFix,
-
   isActive,
   isAligning,
   onAligningChange,

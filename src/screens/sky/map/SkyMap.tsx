@@ -52,8 +52,11 @@ export const SkyMap = ({
     .minDistance(4)
     .averageTouches(true)
     .runOnJS(true)
-    .onChange(({ changeX, changeY }) => {
-      const { forward, focalLengthPx } = getView(useSkyViewStore.getState());
+    .onChange(({ changeX, changeY, numberOfPointers }) => {
+      const state = useSkyViewStore.getState();
+      // The midpoint of a pinch always moves, which must not stop the following.
+      if (state.isMapFollowingSensors && numberOfPointers > 1) return;
+      const { forward, focalLengthPx } = getView(state);
       turnMapTo(
         panDirection(
           toHorizontalCoordinates(forward),
