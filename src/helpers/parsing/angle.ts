@@ -27,6 +27,10 @@ export const replaceAngleWords = (text: string): string =>
     .replace(DEGREE_WORD, '°')
     .replace(MINUTE_WORD, "'");
 
+/** Counts each "s" that `replaceAngleWords` takes as the unit of seconds. */
+export const countSecondLetters = (text: string): number =>
+  text.match(SECOND_LETTER)?.length ?? 0;
+
 /** Returns degrees, then any minutes and seconds; null if `text` is no angle. */
 export const matchAngle = (text: string): number[] | null => {
   const match =

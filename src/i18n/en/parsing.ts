@@ -33,6 +33,7 @@ export const parsing = {
   notLatitude: 'That is a longitude. Latitude is N or S.',
   notLongitude: 'That is a latitude. Longitude is E or W.',
   ambiguousHemisphere: 'O can mean east or west. Use E or W.',
+  ambiguousSecondLetter: 'S can mean seconds or south. Start with N or S.',
   signConflict: 'The sign and {{hemisphere}} disagree. Remove one.',
 
   invalidCoordinates: 'Enter latitude and longitude, like 48.5, 11.25.',

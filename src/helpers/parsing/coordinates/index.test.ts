@@ -33,10 +33,13 @@ describe('parseLatitude', () => {
     ["0°30'S", -0.5],
     ['N 48° 30.000', 48.5],
     ['Lat: 48.5', 48.5],
-    ['24d30m36s', 24.51],
+    ['n24d30m36s', 24.51],
+    ['s 24d30m36s', -24.51],
+    ['+24d30m36s', 24.51],
+    ['24d30m36ss', -24.51],
     ['24d30m36S', -24.51],
     ['24 deg 30 mins', 24.5],
-    ['24 deg 30 min 36 s', 24.51],
+    ['24 deg 30 min 36 s N', 24.51],
     ['24degS', -24],
   ])('reads %j as %d', (text, expected) => {
     expectValue(parseLatitude(text), expected);
@@ -48,6 +51,9 @@ describe('parseLatitude', () => {
     ['90.01', '−90 to 90'],
     ['11.25 E', 'That is a longitude'],
     ['+24.5 S', 'sign and S'],
+    ['24d30m36s', 'seconds or south'],
+    ['24D30M36S', 'seconds or south'],
+    ['24 deg 30 min 36 s', 'seconds or south'],
   ])('rejects %j with %j', (text, expectedText) => {
     expectError(parseLatitude(text), expectedText);
   });
@@ -56,6 +62,7 @@ describe('parseLatitude', () => {
 describe('parseLongitude', () => {
   it.each([
     ['180', 180],
+    ['24d30m36s', 24.51],
     ['W 122° 15′', -122.25],
     ['011°15.000 east', 11.25],
   ])('reads %j as %d', (text, expected) => {

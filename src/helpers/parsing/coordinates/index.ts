@@ -6,6 +6,7 @@ import { type Axis, matchCoordinate, resolveCoordinate } from './axis';
 import { isLink, parseLink, splitWords } from './link';
 import { normalizeNotation } from './notation';
 import { type Coordinates, parsePair } from './pair';
+import { hasAmbiguousSecondLetter } from './second-letter';
 
 const MAX_TEXT_LENGTH = 2000;
 
@@ -32,8 +33,12 @@ const parseAxis = (text: string, axis: Axis): ParseResult<number> => {
   if (text.length > MAX_TEXT_LENGTH) return rejectLongText();
 
   const token = matchCoordinate(normalizeNotation(text));
-  if (token) return resolveCoordinate(token, axis);
-  return rejectInput(axis === 'lat' ? 'invalidLatitude' : 'invalidLongitude');
+  if (!token) {
+    return rejectInput(axis === 'lat' ? 'invalidLatitude' : 'invalidLongitude');
+  }
+  return axis === 'lat' && hasAmbiguousSecondLetter(text, token)
+    ? rejectInput('ambiguousSecondLetter')
+    : resolveCoordinate(token, axis);
 };
 
 /** Parses degrees north, from −90 to 90. */

@@ -6,6 +6,7 @@ import {
 } from '../result';
 import { type Axis, matchCoordinate, resolveCoordinate } from './axis';
 import { normalizeNotation } from './notation';
+import { hasAmbiguousSecondLetter } from './second-letter';
 import { findSplits, isPlausibleSplit, type Split } from './split';
 
 export type Coordinates = Record<Axis, number>;
@@ -25,16 +26,24 @@ const REJECTED_FORMATS: readonly [RegExp, ErrorKey][] = [
 /** GeoJSON arrays put longitude first; other arrays put latitude first. */
 const ARRAY_NOTATION = /\[[^[\]]+\]/;
 
-const resolveSplit = ({ first, second }: Split): ParseResult<Coordinates> => {
+const resolveSplit = (
+  text: string,
+  { first, second }: Split,
+): ParseResult<Coordinates> => {
   if (first.axis && first.axis === second.axis) return rejectInput('sameAxis');
 
   const isLongitudeFirst = first.axis === 'lon' || second.axis === 'lat';
-  const lat = resolveCoordinate(isLongitudeFirst ? second : first, 'lat');
-  const lon = resolveCoordinate(isLongitudeFirst ? first : second, 'lon');
+  const latToken = isLongitudeFirst ? second : first;
+  const lonToken = isLongitudeFirst ? first : second;
+  const lat = resolveCoordinate(latToken, 'lat');
+  const lon = resolveCoordinate(lonToken, 'lon');
   if (!lat.ok) {
     const isValidWhenSwapped =
       resolveCoordinate(first, 'lon').ok && resolveCoordinate(second, 'lat').ok;
     return isValidWhenSwapped ? rejectInput('swappedCoordinates') : lat;
+  }
+  if (hasAmbiguousSecondLetter(text, latToken, lonToken)) {
+    return rejectInput('ambiguousSecondLetter');
   }
   return lon.ok ? acceptValue({ lat: lat.value, lon: lon.value }) : lon;
 };
@@ -51,7 +60,7 @@ export const parsePair = (text: string): ParseResult<Coordinates> => {
   if (split && !alternativeSplit) {
     return ARRAY_NOTATION.test(text) && !split.first.axis
       ? rejectInput('ambiguousOrder')
-      : resolveSplit(split);
+      : resolveSplit(text, split);
   }
   if (matchCoordinate(notation)) return rejectInput('singleCoordinate');
   return rejectInput(
