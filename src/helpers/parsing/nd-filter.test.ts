@@ -36,9 +36,12 @@ describe('parseFilterStops', () => {
     });
   });
 
-  it.each(['ND3', 'ND6', 'ND10'])('refuses the ambiguous label %s', (text) => {
-    expectError(parseFilterStops(text), 'differs between brands');
-  });
+  it.each(['ND3', 'ND6', 'ND10', 'ND 110', '106'])(
+    'refuses the ambiguous label %s',
+    (text) => {
+      expectError(parseFilterStops(text), 'differs between brands');
+    },
+  );
 
   it.each(['ND', 'ND0', 'ND200000', '-3', 'dark', 'ND8 + dark'])(
     'refuses %s',

@@ -10,6 +10,8 @@ export const FILTER_FACTOR_RANGE = { min: 2, max: 100_000 };
 const MIN_BARE_FACTOR = 64;
 /** Up to here, makers also write stops or density after "ND": ND10, ND3. */
 const MAX_AMBIGUOUS_LABEL = 30;
+/** B+W writes 100 plus the stops: its ND 110 has 10 stops, not a factor of 110. */
+const STOP_CODE_RANGE = { min: 101, max: 120 };
 /** Filters are labelled 0.3 for each stop, although log₁₀ 2 is 0.301. */
 const DENSITY_PER_STOP = 0.3;
 /** ND1000 and ND32000 are rounded names for 2¹⁰ and 2¹⁵: 0.034 stops less. */
@@ -42,15 +44,19 @@ const convertFactor = (factor: number): ParseResult<number> => {
   return acceptValue(isNominal ? wholeStops : stops);
 };
 
+const isAmbiguousLabel = (label: number): boolean => {
+  if (label >= STOP_CODE_RANGE.min) return label <= STOP_CODE_RANGE.max;
+  const isPowerOfTwo = Number.isInteger(Math.log2(label));
+  return label > 0 && label <= MAX_AMBIGUOUS_LABEL && !isPowerOfTwo;
+};
+
 const convertLabel = (label: number): ParseResult<number> =>
-  label > 0 &&
-  label <= MAX_AMBIGUOUS_LABEL &&
-  !Number.isInteger(Math.log2(label))
+  isAmbiguousLabel(label)
     ? rejectWithMessage(i18n.t('calculators.errors.ambiguousFilter', { label }))
     : convertFactor(label);
 
 const convertBareNumber = (value: number): ParseResult<number> =>
-  value >= MIN_BARE_FACTOR ? convertFactor(value) : acceptValue(value);
+  value >= MIN_BARE_FACTOR ? convertLabel(value) : acceptValue(value);
 
 const readFilter = (text: string): ParseResult<number> => {
   const matchNumber = (pattern: RegExp) =>
