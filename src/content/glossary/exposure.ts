@@ -42,7 +42,7 @@ export const EXPOSURE_ENTRIES = {
   'dynamic-range': {
     term: 'Dynamic range',
     definition:
-      'The span, in stops, from the darkest to the brightest tone that a sensor can record in one frame. It is widest at the lowest ISO.',
+      'The span, in stops, from the darkest to the brightest tone that a sensor can record in one frame. It is widest at the camera’s base ISO, often 100.',
     related: ['bracketing', 'clipping', 'raw'],
   },
   'equivalent-exposure': {

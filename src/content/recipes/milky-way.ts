@@ -62,7 +62,7 @@ export const MILKY_WAY_RECIPES: Recipe[] = [
     focus:
       'Focus once on a star, then leave focus, exposure and white balance untouched to the last frame.',
     notes:
-      'Shoot soon after the core rises, while the arch is low enough to fit above the land.\nLevel the tripod, turn the camera upright and overlap each frame by half, which at 24 mm is a turn of about 25°.\nFinish each row within a few minutes, and add a spare frame at each end for the crop.',
+      'Shoot while the arch is low enough to fit above the land: soon after the core rises in the northern hemisphere, and shortly before it sets in the southern.\nLevel the tripod, turn the camera upright and overlap each frame by half, which at 24 mm is a turn of about 25°.\nFinish each row within a few minutes, and add a spare frame at each end for the crop.',
     termIds: ['panorama', 'milky-way-season', 'vignetting'],
   },
   {

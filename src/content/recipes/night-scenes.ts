@@ -76,7 +76,7 @@ export const NIGHT_SCENE_RECIPES: Recipe[] = [
     whiteBalanceK: 4500,
     focus: 'Focus on a far light, then switch to manual.',
     notes:
-      'If you can hear thunder, you can be struck. Shoot from inside a building or a closed car.\nLet the camera take frames back to back, and keep the ones that catch a bolt.\nOnly the aperture and ISO change how bright a bolt is. Use f/4 for a faint storm on the horizon and f/11 if bolts burn out.',
+      'If you can hear thunder, you can be struck. Shoot from inside a building or a metal-roofed car with its windows shut.\nLet the camera take frames back to back, and keep the ones that catch a bolt.\nOnly the aperture and ISO change how bright a bolt is. Use f/4 for a faint storm on the horizon and f/11 if bolts burn out.',
     termIds: ['intervalometer', 'aperture', 'stacking'],
   },
   {
