@@ -1,19 +1,16 @@
-import { createRange, toRadians } from '../math';
+import { createRange } from '../math';
 import { hashToUnit } from '../noise';
+import type { Point } from '../sky/projection';
+import { createLinePath } from '../sky/svg-path';
+import {
+  createArcPath,
+  createRandomPoints,
+  type Rectangle,
+} from '../svg-shapes';
 
 /** The coordinate space of the pictures. A phone shows its middle half. */
 export const PICTURE_WIDTH = 720;
 export const PICTURE_HEIGHT = 200;
-
-interface Point {
-  x: number;
-  y: number;
-}
-
-interface Rectangle extends Point {
-  width: number;
-  height: number;
-}
 
 export const PICTURE_BOUNDS: Rectangle = {
   x: 0,
@@ -22,43 +19,17 @@ export const PICTURE_BOUNDS: Rectangle = {
   height: PICTURE_HEIGHT,
 };
 
-const TRAIL_SWEEP_RAD = toRadians(34);
+const TRAIL_SWEEP_DEG = 34;
 const MAX_TRAIL_RADIUS = 470;
 const WINDOW_SPACING = 6;
 const LIT_WINDOW_FRACTION = 0.42;
-
-const formatPoint = ({ x, y }: Point): string =>
-  `${x.toFixed(1)} ${y.toFixed(1)}`;
-
-/** Returns `count` points in the unit square. Each `count` has its own sequence. */
-const createRandomPoints = (count: number): Point[] =>
-  createRange(count).map((index) => ({
-    x: hashToUnit(count + index * 12.9898),
-    y: hashToUnit(count * 2 + index * 78.233),
-  }));
-
-/** Returns one path of dots, which a stroke with round caps makes visible. */
-export const createStarPath = (starCount: number, area: Rectangle): string =>
-  createRandomPoints(starCount)
-    .map(({ x, y }) => ({
-      x: area.x + x * area.width,
-      y: area.y + y * area.height,
-    }))
-    .map((star) => `M${formatPoint(star)}h.01`)
-    .join('');
 
 /** Returns one path of arcs around `pole`, all through the same angle. */
 export const createTrailPath = (trailCount: number, pole: Point): string =>
   createRandomPoints(trailCount)
     .map(({ x, y }) => {
       const radius = Math.ceil(MAX_TRAIL_RADIUS * x ** 0.85);
-      const startRad = 2 * Math.PI * y;
-      const formatTrailPoint = (angleRad: number) =>
-        formatPoint({
-          x: pole.x + radius * Math.cos(angleRad),
-          y: pole.y + radius * Math.sin(angleRad),
-        });
-      return `M${formatTrailPoint(startRad)}A${radius} ${radius} 0 0 1 ${formatTrailPoint(startRad + TRAIL_SWEEP_RAD)}`;
+      return createArcPath(pole, radius, 360 * y, TRAIL_SWEEP_DEG);
     })
     .join('');
 
@@ -74,7 +45,7 @@ export const createTreePath = (base: Point, height: number): string =>
         { x: base.x + halfWidth, y: bottom },
         { x: base.x - halfWidth, y: bottom },
       ];
-      return `M${corners.map(formatPoint).join('L')}Z`;
+      return `${createLinePath(...corners)}Z`;
     })
     .join('');
 

@@ -1,11 +1,12 @@
 import { Circle, G, Path } from 'react-native-svg';
 
 import { mixColors } from '@/helpers/color';
+import { PICTURE_BOUNDS } from '@/helpers/recipes/picture-paths';
 import { usePalette } from '@/theme/PaletteProvider';
 
-import { Glow } from './Glow';
-import { SkyGradient } from './SkyGradient';
-import { StarField } from './StarField';
+import { Glow } from '../../pictures/Glow';
+import { SkyGradient } from '../../pictures/SkyGradient';
+import { StarField } from '../../pictures/StarField';
 
 // The moon's shapes are centred on the origin.
 const MOON_TRANSFORM = 'translate(424 80)';
@@ -36,13 +37,14 @@ export const MoonDrawing = () => {
   return (
     <>
       <SkyGradient
+        bounds={PICTURE_BOUNDS}
         colors={[
           mixColors(dark, astronomical, 0.7),
           nautical,
           mixColors(blue, moon, 0.45),
         ]}
       />
-      <StarField opacity={0.5} />
+      <StarField bounds={PICTURE_BOUNDS} opacity={0.5} />
       <G transform={MOON_TRANSFORM}>
         <Glow color={moon} opacity={0.45} ellipses={HALO} />
         <Circle r={MOON_RADIUS} fill={mixColors(primary, sun, 0.14)} />

@@ -9,9 +9,9 @@ import {
 } from '@/helpers/recipes/picture-paths';
 import { usePalette } from '@/theme/PaletteProvider';
 
-import { Glow } from './Glow';
-import { SkyGradient } from './SkyGradient';
-import { StarField } from './StarField';
+import { Glow } from '../../pictures/Glow';
+import { SkyGradient } from '../../pictures/SkyGradient';
+import { StarField } from '../../pictures/StarField';
 
 const GROUND_Y = 160;
 const BUILDINGS = createBuildings(30, GROUND_Y);
@@ -33,10 +33,11 @@ export const SkylineDrawing = () => {
   return (
     <>
       <SkyGradient
+        bounds={PICTURE_BOUNDS}
         colors={[astronomical, nautical, mixColors(blue, core, 0.45), core]}
       />
       <Glow color={golden} opacity={0.75} ellipses={AFTERGLOW} />
-      <StarField opacity={0.3} />
+      <StarField bounds={PICTURE_BOUNDS} opacity={0.3} />
       <Path d={FAR_SKYLINE} fill={astronomical} fillOpacity={0.75} />
       <Path d={NEAR_SKYLINE} fill={mixColors(dark, astronomical, 0.3)} />
       <Path d={WINDOWS} fill={lampColor} fillOpacity={0.85} />

@@ -4,10 +4,11 @@ import { mixColors } from '@/helpers/color';
 import {
   createTrailPath,
   createTreePath,
+  PICTURE_BOUNDS,
 } from '@/helpers/recipes/picture-paths';
 import { usePalette } from '@/theme/PaletteProvider';
 
-import { SkyGradient } from './SkyGradient';
+import { SkyGradient } from '../../pictures/SkyGradient';
 
 const POLE = { x: 420, y: 72 };
 const FAINT_TRAILS = createTrailPath(420, POLE);
@@ -42,6 +43,7 @@ export const StarTrailsDrawing = () => {
   return (
     <>
       <SkyGradient
+        bounds={PICTURE_BOUNDS}
         colors={[
           mixColors(dark, astronomical, 0.4),
           astronomical,

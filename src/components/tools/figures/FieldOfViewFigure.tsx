@@ -2,12 +2,13 @@ import { useTranslation } from 'react-i18next';
 import { Circle, Path, Svg } from 'react-native-svg';
 
 import { formatAngle } from '@/helpers/format';
+import type { Point } from '@/helpers/sky/projection';
+import { createArcPath } from '@/helpers/svg-shapes';
 import type { FieldOfView } from '@/photography';
 import { usePalette } from '@/theme/PaletteProvider';
 
 import { Figure } from '../../Figure';
 import { SvgLabel } from '../../SvgLabel';
-import { createArcPath, type Point } from './geometry';
 
 const LABEL_HEIGHT = 24;
 

@@ -11,7 +11,7 @@ import type { Units } from '@/types/settings';
 import { Figure } from '../../Figure';
 import { Stat } from '../../Stat';
 import { SvgLabel } from '../../SvgLabel';
-import { createLogScale } from './geometry';
+import { createLogScale } from './log-scale';
 import { LABEL_HEIGHT, SCENE_START_X, SideView } from './SideView';
 
 const FRAME_LIST_HEIGHT = 62;

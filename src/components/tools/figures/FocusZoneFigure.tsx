@@ -8,7 +8,7 @@ import type { Units } from '@/types/settings';
 
 import { Figure } from '../../Figure';
 import { SvgLabel } from '../../SvgLabel';
-import { createLogScale } from './geometry';
+import { createLogScale } from './log-scale';
 import { LABEL_HEIGHT, SideView } from './SideView';
 
 /** A fir 36 points high, with the foot of its trunk at the origin. */

@@ -1,22 +1,14 @@
-import { useId } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import {
-  Circle,
-  Defs,
-  LinearGradient,
-  Path,
-  Rect,
-  Stop,
-  Svg,
-} from 'react-native-svg';
+import { Circle, Path, Svg } from 'react-native-svg';
 
 import { formatAngle } from '@/helpers/format';
 import { createRange } from '@/helpers/math';
+import { createArcPath } from '@/helpers/svg-shapes';
 import { usePalette } from '@/theme/PaletteProvider';
 
 import { Figure } from '../../Figure';
-import { createArcPath } from './geometry';
+import { SkyGradient } from '../../pictures/SkyGradient';
 
 const STAR_COUNT = 150;
 /** Successive turns of this angle spread points evenly over a disc. */
@@ -45,7 +37,6 @@ export const StarTrailsFigure = ({
 }: StarTrailsFigureProps) => {
   const { t } = useTranslation();
   const palette = usePalette();
-  const gradientId = useId();
   const sweepDeg = Math.max(rotationDeg, MIN_SWEEP_DEG);
 
   const renderSky = (width: number) => {
@@ -68,13 +59,10 @@ export const StarTrailsFigure = ({
 
     return (
       <Svg width={width} height={height}>
-        <Defs>
-          <LinearGradient id={gradientId} x1={0} y1={0} x2={0} y2={1}>
-            <Stop offset={0} stopColor={palette.dark} />
-            <Stop offset={1} stopColor={palette.astronomical} />
-          </LinearGradient>
-        </Defs>
-        <Rect width={width} height={height} fill={`url(#${gradientId})`} />
+        <SkyGradient
+          bounds={{ x: 0, y: 0, width, height }}
+          colors={[palette.dark, palette.astronomical]}
+        />
         {STAR_STYLES.map((style, styleIndex) => (
           <Path
             key={style.color}

@@ -1,14 +1,15 @@
 import { useId } from 'react';
 import { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 
-import { PICTURE_BOUNDS } from '@/helpers/recipes/picture-paths';
+import type { Rectangle } from '@/helpers/svg-shapes';
 
 interface SkyGradientProps {
-  /** Evenly spaced from the top of the picture to its bottom. */
+  bounds: Rectangle;
+  /** Evenly spaced from the top of `bounds` to its bottom. */
   colors: string[];
 }
 
-export const SkyGradient = ({ colors }: SkyGradientProps) => {
+export const SkyGradient = ({ bounds, colors }: SkyGradientProps) => {
   const gradientId = useId();
   return (
     <>
@@ -23,7 +24,7 @@ export const SkyGradient = ({ colors }: SkyGradientProps) => {
           ))}
         </LinearGradient>
       </Defs>
-      <Rect {...PICTURE_BOUNDS} fill={`url(#${gradientId})`} />
+      <Rect {...bounds} fill={`url(#${gradientId})`} />
     </>
   );
 };
