@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { memo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, Keyboard, View } from 'react-native';
 
@@ -30,14 +30,14 @@ interface CameraPickerProps {
   onAddProfile: () => void;
 }
 
-export const CameraPicker = ({
+export const CameraPicker = memo(function CameraPicker({
   profiles,
   selectedProfile,
   sensor,
   onSelectProfile,
   onSelectSensor,
   onAddProfile,
-}: CameraPickerProps) => {
+}: CameraPickerProps) {
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
   const isAddRequested = useRef(false);
@@ -109,4 +109,4 @@ export const CameraPicker = ({
       </Sheet>
     </>
   );
-};
+});

@@ -35,6 +35,38 @@ const computeChipWidth = (
   );
 };
 
+interface PresetChipProps {
+  fieldLabel: string;
+  preset: Preset;
+  width: number;
+  isSelected: boolean;
+  onSelect: (text: string) => void;
+}
+
+const PresetChip = memo(function PresetChip({
+  fieldLabel,
+  preset: { label, text },
+  width,
+  isSelected,
+  onSelect,
+}: PresetChipProps) {
+  const { t } = useTranslation();
+  return (
+    <View className="flex-row" style={{ width }}>
+      <Chip
+        isStretched
+        label={label}
+        accessibilityLabel={t('calculators.preset', {
+          field: fieldLabel,
+          value: label,
+        })}
+        isSelected={isSelected}
+        onPress={() => onSelect(text)}
+      />
+    </View>
+  );
+});
+
 interface PresetChipsProps {
   fieldLabel: string;
   presets: Preset[];
@@ -49,7 +81,6 @@ export const PresetChips = memo(function PresetChips({
   selectedPreset,
   onSelect,
 }: PresetChipsProps) {
-  const { t } = useTranslation();
   const { fontScale } = useWindowDimensions();
   const { size, onLayout } = useLayoutSize();
   const scrollRef = useRef<ScrollView>(null);
@@ -78,22 +109,14 @@ export const PresetChips = memo(function PresetChips({
       >
         <View className="flex-row pr-4" style={{ gap: CHIP_GAP }}>
           {presets.map((preset) => (
-            <View
+            <PresetChip
               key={preset.label}
-              className="flex-row"
-              style={{ width: chipWidth }}
-            >
-              <Chip
-                isStretched
-                label={preset.label}
-                accessibilityLabel={t('calculators.preset', {
-                  field: fieldLabel,
-                  value: preset.label,
-                })}
-                isSelected={preset === selectedPreset}
-                onPress={() => onSelect(preset.text)}
-              />
-            </View>
+              fieldLabel={fieldLabel}
+              preset={preset}
+              width={chipWidth}
+              isSelected={preset === selectedPreset}
+              onSelect={onSelect}
+            />
           ))}
         </View>
       </ScrollView>

@@ -16,7 +16,6 @@ import { usePreferences } from '@/hooks/usePreferences';
 import type { SensorSize } from '@/photography';
 import { useServices } from '@/services';
 import {
-  calculatorInputsStore,
   findSavedInputs,
   saveCalculatorInputs,
 } from '@/stores/calculator-inputs.store';
@@ -42,7 +41,7 @@ const useFormContext = (): FormContext => {
 
 /**
  * Saves every edit as the calculator's last inputs, and adds the latest one to
- * the history on `finishEditing`. The callbacks keep their identity while typing.
+ * the history on `finishEditing`. An edit does not render the caller again.
  */
 export const useCalculatorForm = (calculator: Calculator) => {
   const { clock } = useServices();
@@ -50,9 +49,6 @@ export const useCalculatorForm = (calculator: Calculator) => {
   // Fixed at mount, so that a change of units converts an untouched form too.
   const [defaultInputs] = useState(() =>
     createDefaultInputs(calculator, context.units),
-  );
-  const savedInputs = calculatorInputsStore.useData((data) =>
-    findSavedInputs(calculator.id, data),
   );
   const unrecordedInputs = useRef<CalculatorInputs | null>(null);
 
@@ -102,7 +98,7 @@ export const useCalculatorForm = (calculator: Calculator) => {
 
   return {
     context,
-    inputs: resolveInputs(savedInputs ?? defaultInputs, context),
+    defaultInputs,
     editTexts,
     finishEditing,
     restoreEntry,
@@ -116,3 +112,5 @@ export const useCalculatorForm = (calculator: Calculator) => {
     },
   };
 };
+
+export type CalculatorForm = ReturnType<typeof useCalculatorForm>;
