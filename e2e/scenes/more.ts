@@ -97,4 +97,15 @@ export const scenes: Scene[] = [
     variants: ['red'],
   },
   { name: 'about-credits', path: '/more/about', prepare: scrollToEnd },
+  {
+    name: 'about-licenses',
+    path: '/more/licenses',
+    variants: ['tablet', 'red'],
+  },
+  {
+    name: 'about-license-text',
+    path: '/more/licenses',
+    prepare: (page) => pressButton(page, '@expo-google-fonts/inter'),
+    variants: ['small', 'red'],
+  },
 ];

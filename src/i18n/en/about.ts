@@ -97,4 +97,10 @@ export const about = {
       },
     ],
   },
+  licenses: {
+    title: 'Open-source licences',
+    subtitle: 'Copyright notices and licence texts',
+    noText:
+      'Published under the {{license}} licence, without a licence file of its own.',
+  },
 } as const;

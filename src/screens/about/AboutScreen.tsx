@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { navigateBack } from '@/actions/navigation';
@@ -8,6 +9,7 @@ import { ScoreDefinitionCard } from '@/components/about/ScoreDefinitionCard';
 import { BulletList } from '@/components/BulletList';
 import { Card } from '@/components/Card';
 import { Icon } from '@/components/Icon';
+import { ListRow } from '@/components/ListRow';
 import { Page } from '@/components/Page';
 import { PageHeader } from '@/components/PageHeader';
 import { PageScroll } from '@/components/PageScroll';
@@ -41,6 +43,12 @@ export const AboutScreen = () => {
           />
         </Card>
         <CreditsCard />
+        <ListRow
+          icon="license"
+          title={t('about.licenses.title')}
+          subtitle={t('about.licenses.subtitle')}
+          onPress={() => router.navigate('/more/licenses')}
+        />
       </PageScroll>
     </Page>
   );
