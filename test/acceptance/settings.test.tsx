@@ -149,6 +149,15 @@ describe('circle of confusion', () => {
     expect(screen.getByLabelText('Diameter')).toHaveDisplayValue('0.03');
   });
 
+  it('does not keep the valid prefix of an invalid value', async () => {
+    await renderManualMode();
+
+    await fillField('Diameter', '1');
+    await fillField('Diameter', '15');
+
+    expect(screen.getByRole('alert')).toHaveTextContent(/still use 0.03 mm/);
+  });
+
   it('opens its glossary term', async () => {
     await renderApp({ path: SETTINGS_PATH });
 
@@ -238,6 +247,17 @@ describe('About', () => {
 
     expect(
       screen.getByText(/© OpenStreetMap contributors.*ODbL/),
+    ).toBeOnTheScreen();
+  });
+
+  it('links to the license text of a bundled package', async () => {
+    await renderApp({ path: ABOUT_PATH });
+
+    await pressButton('Open-source licences');
+    await pressButton('@expo-google-fonts/inter');
+
+    expect(
+      screen.getByText(/^Copyright 2020 The Inter Project Authors/),
     ).toBeOnTheScreen();
   });
 });

@@ -9,17 +9,21 @@ import { setCocMm, settingsStore } from '@/stores/settings.store';
 
 const FIELD = COMMON_FIELDS.cocMm;
 
-/** Saves each valid value as it is typed. */
+/**
+ * Saves each valid value as it is typed. Invalid text restores the value from
+ * before the edit, because typing "15" passes through the valid "1".
+ */
 export const ManualCocField = () => {
   const { t } = useTranslation();
   const cocMm = settingsStore.useData((settings) => settings.cocMm);
   const [text, setText] = useState(formatSignificant(cocMm));
+  const [previousCocMm, setPreviousCocMm] = useState(cocMm);
   const result = readField(FIELD, text);
 
   const changeText = (nextText: string) => {
     setText(nextText);
     const nextResult = readField(FIELD, nextText);
-    if (nextResult.ok) void setCocMm(nextResult.value);
+    void setCocMm(nextResult.ok ? nextResult.value : previousCocMm);
   };
 
   return (
@@ -39,6 +43,7 @@ export const ManualCocField = () => {
       returnKeyType="done"
       value={text}
       onChangeText={changeText}
+      onBlur={() => setPreviousCocMm(cocMm)}
     />
   );
 };
