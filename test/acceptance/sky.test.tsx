@@ -104,6 +104,17 @@ describe('states', () => {
     expectText('111 km away');
   });
 
+  it('renews the position of the phone after 5 minutes', async () => {
+    const { changeScenario } = await renderSky();
+
+    await changeScenario({
+      frozenTime: '2027-05-12T09:05Z',
+      gpsCoordinates: { lat: 39.73, lon: -109.59 },
+    });
+
+    expectText('111 km away');
+  });
+
   it('notes no distance at the place', async () => {
     await renderSky();
     expect(screen.queryByText(/away$/)).toBeNull();

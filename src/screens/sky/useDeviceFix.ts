@@ -2,6 +2,7 @@ import { useEffect } from 'react';
 
 import { locateDevice } from '@/actions/gps';
 import { HOUR_MS } from '@/helpers/duration';
+import { useFixRenewal } from '@/hooks/useFixRenewal';
 import { useNowMs } from '@/hooks/useNowMs';
 import { useServices } from '@/services';
 import { useGpsStore } from '@/stores/gps.store';
@@ -22,11 +23,12 @@ export const useDeviceFix = (isActive: boolean): GpsFix | null => {
   const lastGps = locationStore.useData((data) => data.lastGps);
 
   useEffect(() => {
-    const isLocating = useGpsStore.getState().status === 'locating';
-    if (isActive && isGranted && !isLocating) void locateDevice(services);
+    if (isActive && isGranted) void locateDevice(services);
   }, [isActive, isGranted, services]);
 
-  if (!isGranted || !lastGps) return null;
-  const isRecent = nowMs - Date.parse(lastGps.at) <= MAX_FALLBACK_AGE_MS;
-  return isLocated || isRecent ? lastGps : null;
+  const fix = isGranted ? lastGps : null;
+  const ageMs = fix ? nowMs - Date.parse(fix.at) : 0;
+  useFixRenewal(ageMs);
+
+  return isLocated || ageMs <= MAX_FALLBACK_AGE_MS ? fix : null;
 };
