@@ -12,7 +12,7 @@ import type { Place } from '@/types/location';
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
 import { IconButton } from '../IconButton';
-import { LightThumbnail } from './LightThumbnail';
+import { LightThumbnail } from '../LightThumbnail';
 
 interface PlaceRowProps extends SummaryContext {
   place: Place;
@@ -29,7 +29,7 @@ export const PlaceRow = memo(function PlaceRow({
   ...context
 }: PlaceRowProps) {
   const { t } = useTranslation();
-  const { lightPhase, conditions, distance } = summarizePlace(place, context);
+  const { conditions, distance } = summarizePlace(place, context);
   const coordinates = formatCoordinates(place);
 
   return (
@@ -44,7 +44,7 @@ export const PlaceRow = memo(function PlaceRow({
         onPress={() => onSelect(place.id)}
         className="flex-1 flex-row items-center gap-3 py-2.5 pl-2.5 active:opacity-70"
       >
-        <LightThumbnail lightPhase={lightPhase} />
+        <LightThumbnail observer={place} instantMs={context.nowMs} />
         <View className="flex-1 gap-0.5">
           <View className="flex-row items-center gap-1.5">
             <AppText variant="item" numberOfLines={2} className="shrink">

@@ -4,8 +4,8 @@ import { computeMatchPictureLayout } from '@/helpers/shots/match-picture';
 import { usePalette } from '@/theme/PaletteProvider';
 import type { ShotMatch, ShotSearch } from '@/types/shot-search';
 
+import { SkyTile } from '../SkyTile';
 import { MatchBody } from './MatchBody';
-import { SkyTile } from './SkyTile';
 
 const SIZE = 92;
 const VIEW_BOX = `${-SIZE / 2} ${-SIZE / 2} ${SIZE} ${SIZE}`;

@@ -1,24 +1,13 @@
 import { memo } from 'react';
 import { Pressable, View } from 'react-native';
 
-import { computeLightPhase, type LightPhase } from '@/astronomy';
 import { joinFacts } from '@/helpers/format';
 import { formatCountdown, formatShotTime } from '@/helpers/shots/shot-text';
 import type { ClockFormat } from '@/types/settings';
 import type { Shot } from '@/types/shot';
 
 import { AppText } from '../AppText';
-import { Icon, type IconName } from '../Icon';
-import { SkyTile } from './SkyTile';
-
-const LIGHT_PHASE_ICONS: Record<LightPhase, IconName> = {
-  day: 'white-balance-sunny',
-  golden: 'weather-sunset',
-  blue: 'weather-sunset',
-  nautical: 'weather-night',
-  astronomical: 'weather-night',
-  dark: 'creation',
-};
+import { LightThumbnail } from '../LightThumbnail';
 
 interface ShotRowProps {
   shot: Shot;
@@ -35,7 +24,6 @@ export const ShotRow = memo(function ShotRow({
   isSelected = false,
   onPress,
 }: ShotRowProps) {
-  const lightPhase = computeLightPhase(shot.site, shot.instantMs);
   const time = formatShotTime(shot, clockFormat);
   const details = joinFacts(formatCountdown(shot, nowMs), shot.site.name);
 
@@ -48,9 +36,11 @@ export const ShotRow = memo(function ShotRow({
       onPress={() => onPress(shot.id)}
       className={`flex-row items-center gap-3 rounded-xl border bg-panel p-2.5 active:opacity-70 ${isSelected ? 'border-accent' : 'border-transparent'}`}
     >
-      <SkyTile observer={shot.site} instantMs={shot.instantMs} size={56}>
-        <Icon name={LIGHT_PHASE_ICONS[lightPhase]} size={26} color="primary" />
-      </SkyTile>
+      <LightThumbnail
+        observer={shot.site}
+        instantMs={shot.instantMs}
+        body={shot.body}
+      />
       <View className="flex-1 gap-0.5">
         <AppText variant="subheading" numberOfLines={2}>
           {shot.title}

@@ -30,7 +30,6 @@ export const summarizePlace = (
 ) => {
   const lightPhase = computeLightPhase(site, nowMs);
   return {
-    lightPhase,
     conditions: joinFacts(
       formatTime(nowMs, { timezone: site.timezone, clockFormat }),
       i18n.t(`common.lightPhases.${lightPhase}`),

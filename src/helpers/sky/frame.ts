@@ -1,6 +1,3 @@
-import { toHorizonVector } from '@/astronomy';
-
-import { computeDotProduct } from '../vector';
 import { projectArc, type ProjectedArc } from './arc-projection';
 import {
   type ProjectedGlow,
@@ -9,7 +6,7 @@ import {
 } from './glows';
 import { type ProjectedHorizon, projectHorizon } from './horizon-projection';
 import { layOutLabels, type SkyLabel } from './labels';
-import type { Lighting } from './lighting';
+import { computeSunwardFraction, type Lighting } from './lighting';
 import {
   computeMoonAppearance,
   type Marker,
@@ -59,11 +56,6 @@ export const projectGlows = (
   ];
 };
 
-const computeSunwardFraction = ({ bodies }: SkyScene, view: SkyView) => {
-  const sunward = toHorizonVector({ ...bodies.sun, altitudeDeg: 0 });
-  return ((1 + computeDotProduct(sunward, view.forward)) / 2) ** 2;
-};
-
 /**
  * Projects the directions that `scene` holds, and runs no ephemeris. Labels
  * stay within `labelArea` and clear of `reservedPoints`.
@@ -92,7 +84,10 @@ export const projectScene = (
     style,
     view,
     lighting: scene.lighting,
-    sunwardFraction: computeSunwardFraction(scene, view),
+    sunwardFraction: computeSunwardFraction(
+      scene.bodies.sun.azimuthDeg,
+      view.forward,
+    ),
     horizon,
     glows: projectGlows(scene, view, style),
     starBatches: isAlignment ? [] : projectStars(scene, view),

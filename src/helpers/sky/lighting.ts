@@ -1,8 +1,9 @@
-import type { Body } from '@/astronomy';
+import { type Body, toHorizonVector } from '@/astronomy';
 import type { SkyPalette } from '@/theme/sky-palette';
 
 import { mixColors } from '../color';
 import { clamp } from '../math';
+import { computeDotProduct, type Vector } from '../vector';
 
 /** How the sky looks. Strengths and opacities run from 0 to 1. */
 export interface Lighting {
@@ -67,10 +68,19 @@ const mixGradients = (
   );
 };
 
-/**
- * Returns the sky's colours from the horizon up. `sunwardFraction` is 1 when
- * facing the sun's azimuth and 0 when facing away from it.
- */
+/** Returns 1 if `forward` faces the sun's azimuth, and 0 if it faces away. */
+export const computeSunwardFraction = (
+  sunAzimuthDeg: number,
+  forward: Vector,
+): number => {
+  const sunward = toHorizonVector({
+    azimuthDeg: sunAzimuthDeg,
+    altitudeDeg: 0,
+  });
+  return ((1 + computeDotProduct(sunward, forward)) / 2) ** 2;
+};
+
+/** Returns the sky's colours from the horizon up. */
 export const computeSkyColors = (
   { sunAltitudeDeg, moonlight }: Lighting,
   sunwardFraction: number,

@@ -2,17 +2,25 @@ import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { computeMoonPhase, computePosition, type Observer } from '@/astronomy';
-import { toRadians } from '@/helpers/math';
-import { computeLighting, computeSkyColors } from '@/helpers/sky/lighting';
+import {
+  computeMoonPhase,
+  computePosition,
+  type Observer,
+  toHorizonVector,
+} from '@/astronomy';
+import {
+  computeLighting,
+  computeSkyColors,
+  computeSunwardFraction,
+} from '@/helpers/sky/lighting';
 import { usePalette } from '@/theme/PaletteProvider';
 import { getSkyPalette } from '@/theme/sky-palette';
 
 interface SkyTileProps {
   observer: Observer;
   instantMs: number;
-  /** The direction faced; that of the sun by default. */
-  azimuthDeg?: number;
+  /** The direction faced. */
+  azimuthDeg: number;
   size: number;
   /** From the top of the tile; its bottom edge by default. */
   horizonY?: number;
@@ -35,8 +43,10 @@ export const SkyTile = ({
     computePosition('moon', observer, instantMs).altitudeDeg,
     computeMoonPhase(instantMs).illuminatedFraction,
   );
-  const sunOffsetDeg = (azimuthDeg ?? sun.azimuthDeg) - sun.azimuthDeg;
-  const sunwardFraction = ((1 + Math.cos(toRadians(sunOffsetDeg))) / 2) ** 2;
+  const sunwardFraction = computeSunwardFraction(
+    sun.azimuthDeg,
+    toHorizonVector({ azimuthDeg, altitudeDeg: 0 }),
+  );
   // The type of `colors` requires at least two elements.
   const [
     firstColor = palette.dark,
