@@ -9,6 +9,7 @@ import type {
 } from '@/astronomy';
 
 import type { NamedSite } from './location';
+import type { Units } from './settings';
 
 export type SearchPeriod = 'threeMonths' | 'oneYear' | 'twoYears' | 'fiveYears';
 
@@ -19,6 +20,8 @@ export interface FinderForm {
   targetKind: 'landmark' | 'direction';
   coordinatesText: string;
   heightText: string;
+  /** The units shown while `heightText` was typed. They apply to a bare number. */
+  heightUnits: Units;
   azimuthText: string;
   altitudeText: string;
   toleranceDeg: number;

@@ -19,19 +19,32 @@ const SCALES = {
   },
 } as const;
 
+type Scale = (typeof SCALES)[Units]['small' | 'large'];
+
+/** The unit of an elevation or a height: "m" or "ft". */
+export const formatElevationUnit = (units: Units): string =>
+  i18n.t(`format.lengthUnits.${SCALES[units].small.key}`);
+
 /** "1540 m" or "5052 ft". */
-export const formatElevation = (elevationM: number, units: Units): string => {
-  const { key, lengthM } = SCALES[units].small;
-  return `${formatDecimal(elevationM / lengthM)}\u00a0${i18n.t(`format.lengthUnits.${key}`)}`;
+export const formatElevation = (elevationM: number, units: Units): string =>
+  `${formatDecimal(elevationM / SCALES[units].small.lengthM)}\u00a0${formatElevationUnit(units)}`;
+
+const formatOnScale = (distanceM: number, { key, lengthM }: Scale): string => {
+  const value = distanceM / lengthM;
+  return `${formatDecimal(value, value < 10 ? 1 : 0)}\u00a0${i18n.t(`format.lengthUnits.${key}`)}`;
 };
+
+/** "0.4 m", "25 m" or "82 ft". */
+export const formatShortDistance = (distanceM: number, units: Units): string =>
+  formatOnScale(distanceM, SCALES[units].small);
 
 /** A distance across the ground: "850 m", "1.2 km" or "74 mi". */
 export const formatGroundDistance = (
   distanceM: number,
   units: Units,
 ): string => {
-  const { key, lengthM } = SCALES[units].large;
-  if (distanceM < lengthM) return formatElevation(distanceM, units);
-  const value = distanceM / lengthM;
-  return `${formatDecimal(value, value < 10 ? 1 : 0)}\u00a0${i18n.t(`format.lengthUnits.${key}`)}`;
+  const { large } = SCALES[units];
+  return distanceM < large.lengthM
+    ? formatElevation(distanceM, units)
+    : formatOnScale(distanceM, large);
 };

@@ -1,15 +1,15 @@
 import { BALANCED_ROCK } from '../../../dev/sample-places';
 import { DEFAULT_FINDER_FORM, parseTarget } from './finder-form';
 
-const parseLandmark = (coordinatesText, heightText, units = 'metric') =>
+const parseLandmark = (coordinatesText, heightText, heightUnits = 'metric') =>
   parseTarget(
-    { ...DEFAULT_FINDER_FORM, coordinatesText, heightText },
+    { ...DEFAULT_FINDER_FORM, coordinatesText, heightText, heightUnits },
     BALANCED_ROCK,
-    units,
+    'metric',
   );
 
 describe('parseTarget', () => {
-  it('reads a bare height in the displayed unit', () => {
+  it('reads a bare height in heightUnits', () => {
     expect(parseLandmark('38.72, -109.56', '1000', 'imperial')).toEqual(
       parseLandmark('38.72, -109.56', '304.8 m'),
     );

@@ -37,6 +37,7 @@ export const DEFAULT_FINDER_FORM: FinderForm = {
   targetKind: 'landmark',
   coordinatesText: '',
   heightText: '',
+  heightUnits: 'metric',
   azimuthText: '',
   altitudeText: '',
   toleranceDeg: 1,
@@ -92,12 +93,12 @@ const parseLandmarkCoordinates = (
 };
 
 const parseLandmarkTarget = (
-  { coordinatesText, heightText }: FinderForm,
+  { coordinatesText, heightText, heightUnits }: FinderForm,
   camera: Observer,
   units: Units,
 ): ParsedTarget => {
   const coordinates = parseLandmarkCoordinates(coordinatesText, camera, units);
-  const height = parseLandmarkHeight(heightText, units);
+  const height = parseLandmarkHeight(heightText, heightUnits);
   if (!coordinates.ok || !height.ok) {
     const errors = {
       coordinatesText: getError(coordinates),
@@ -135,7 +136,7 @@ const parseDirectionTarget = (form: FinderForm): ParsedTarget => {
   return { target, errors: {} };
 };
 
-/** Parses the fields of `form.targetKind`. A bare height is in `units`. */
+/** Parses the fields of `form.targetKind`. Errors give distances in `units`. */
 export const parseTarget = (
   form: FinderForm,
   camera: Observer,

@@ -8,14 +8,13 @@ import {
   formatAngle,
   formatCoordinates,
   formatDate,
-  formatDecimal,
+  formatShortDistance,
   formatTime,
   joinFacts,
   type TimeFormat,
 } from '../format';
-import { METRES_PER_FOOT } from '../units';
 import { computeDiscWidthM, findSideStep } from './landmark-framing';
-import { describeTarget, getLengthUnit } from './search-text';
+import { describeTarget } from './search-text';
 import { describeMoon } from './shot-text';
 
 const MIN_SIDE_STEP_M = 0.1;
@@ -43,12 +42,6 @@ export interface MatchText {
   discWidth: string | null;
 }
 
-/** "0.4 m", "25 m" or "82 ft" */
-const formatFramingLength = (lengthM: number, units: Units): string => {
-  const value = units === 'metric' ? lengthM : lengthM / METRES_PER_FOOT;
-  return `${formatDecimal(value, value < 10 ? 1 : 0)}\u00a0${getLengthUnit(units)}`;
-};
-
 const describeSideStep = (
   search: ShotSearch,
   sightline: Sightline,
@@ -62,7 +55,7 @@ const describeSideStep = (
 
   const kind = step.rightM > 0 ? 'right' : 'left';
   const text = i18n.t(`shots.sideStep.${kind}`, {
-    distance: formatFramingLength(Math.abs(step.rightM), format.units),
+    distance: formatShortDistance(Math.abs(step.rightM), format.units),
     time: formatTime(step.instantMs, format),
   });
   return { kind, text };
@@ -97,7 +90,7 @@ export const describeMatch = (
     sideStep: landmark && describeSideStep(search, landmark, match, format),
     discWidth: discWidthM
       ? i18n.t('shots.results.discWidth', {
-          width: formatFramingLength(discWidthM, format.units),
+          width: formatShortDistance(discWidthM, format.units),
         })
       : null,
   };

@@ -58,6 +58,3 @@ export const formatAngleParam = (param: string): string => {
   const angleDeg = Number(param);
   return Number.isFinite(angleDeg) ? String(Number(angleDeg.toFixed(2))) : '';
 };
-
-export const getLengthUnit = (units: Units): string =>
-  i18n.t(`format.lengthUnits.${units === 'metric' ? 'm' : 'ft'}`);

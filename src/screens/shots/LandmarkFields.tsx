@@ -3,14 +3,17 @@ import { useTranslation } from 'react-i18next';
 
 import type { Observer } from '@/astronomy';
 import { TextField } from '@/components/TextField';
+import { formatElevationUnit } from '@/helpers/format';
 import { formatCoordinatesField } from '@/helpers/locations/place-fields';
 import { parseCoordinates } from '@/helpers/parsing';
-import { getLengthUnit } from '@/helpers/shots/search-text';
 import { usePreferences } from '@/hooks/usePreferences';
 import { useWindowLayout } from '@/hooks/useWindowLayout';
-import { updateFinderForm } from '@/stores/shot-finder.store';
+import { MapField } from '@/screens/shared/MapField';
+import {
+  updateFinderForm,
+  useShotFinderStore,
+} from '@/stores/shot-finder.store';
 
-import { MapField } from '../shared/MapField';
 import type { GetFieldProps } from './useTargetFields';
 
 const MAP_HEIGHT = 180;
@@ -31,6 +34,11 @@ export const LandmarkFields = ({
 }: LandmarkFieldsProps) => {
   const { t } = useTranslation();
   const { units } = usePreferences();
+  // A change of the units setting must not rescale a height that was typed before.
+  const heightUnits = useShotFinderStore(({ form }) =>
+    form.heightText === '' ? units : form.heightUnits,
+  );
+  const heightProps = getFieldProps('heightText');
   const { isShort } = useWindowLayout();
   const coordinatesProps = getFieldProps('coordinatesText');
   const coordinatesText = coordinatesProps.value;
@@ -53,10 +61,14 @@ export const LandmarkFields = ({
         placeholder={t('shots.finder.coordinatesPlaceholder')}
       />
       <TextField
-        {...getFieldProps('heightText')}
+        {...heightProps}
         label={t('shots.finder.height')}
-        unit={getLengthUnit(units)}
+        unit={formatElevationUnit(heightUnits)}
         hint={t('shots.finder.heightHint')}
+        onChangeText={(text) => {
+          updateFinderForm({ heightUnits });
+          heightProps.onChangeText(text);
+        }}
       />
     </>
   );
