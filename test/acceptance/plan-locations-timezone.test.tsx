@@ -59,6 +59,18 @@ describe('the time zone of a place', () => {
     ]);
   });
 
+  it.each([
+    ['+5:45', 'Kathmandu'],
+    ['UTC−12', 'Fixed UTC offset'],
+  ])('is found by the offset "%s"', async (query, expectedCity) => {
+    await renderPlaceEditor(AMMERSEE);
+    await pressButton(/^Time zone/);
+    await fillField('Search a city or UTC offset', query);
+
+    expect(screen.getByText(expectedCity)).toBeOnTheScreen();
+    expect(screen.queryByText('Berlin')).toBeNull();
+  });
+
   it('keeps the choice after a small move', async () => {
     await renderPlaceEditor({ ...AMMERSEE, timezone: 'Europe/Lisbon' });
     await fillField('Coordinates', '48.001, 11');

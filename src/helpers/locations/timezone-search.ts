@@ -2,8 +2,8 @@ import { i18n } from '@/i18n';
 
 import { formatUtcOffset, joinFacts } from '../format';
 import { normalizeSearchText } from '../search';
-import { getUtcOffsetMinutes, listTimezones } from '../timezone';
-import { filterByWords, type Searchable } from './word-search';
+import { listTimezones } from '../timezone';
+import type { Searchable } from './word-search';
 
 export interface TimezoneEntry extends Searchable {
   timezone: string;
@@ -13,8 +13,9 @@ export interface TimezoneEntry extends Searchable {
 const LISTED_TIMEZONE =
   /^(Africa|America|Antarctica|Arctic|Asia|Atlantic|Australia|Europe|Indian|Pacific)\/|^Etc\/GMT([+-][1-9]\d?)?$/;
 
-/** "UTC−6", "gmt -06:00" or "+5:45". */
-const OFFSET_QUERY = /^(?:utc|gmt)? ?([+−-]) ?(\d\d?)(?::?(\d\d))?$/i;
+/** "UTC", "UTC−6", "gmt -06:00", "+5:45" or "UTC+5.5". */
+const OFFSET_QUERY =
+  /^(?:utc|gmt)? ?([+−–-])? ?(?:(\d\d?(?:\.7?5)?):?(\d\d)?)?$/i;
 
 /** The sign in such a name is inverted ("Etc/GMT+3" is UTC−3), so it is never shown. */
 const isFixedOffset = (timezone: string): boolean =>
@@ -63,18 +64,13 @@ export const createTimezoneEntries = (
   }));
 };
 
-/** Only a query for an offset reads the rules of every zone, which is slow once. */
-export const filterTimezoneEntries = (
-  entries: TimezoneEntry[],
-  query: string,
-  nowMs: number,
-): TimezoneEntry[] => {
-  const [, sign, hours, minutes = 0] = OFFSET_QUERY.exec(query.trim()) ?? [];
-  if (!sign) return filterByWords(entries, query);
-
-  const offsetMinutes =
-    (sign === '+' ? 1 : -1) * (Number(hours) * 60 + Number(minutes));
-  return entries.filter(
-    ({ timezone }) => getUtcOffsetMinutes(nowMs, timezone) === offsetMinutes,
-  );
+/** Returns minutes east of UTC, or null if `query` is not an offset. */
+export const parseOffsetQuery = (query: string): number | null => {
+  const [match, sign = '+', hours = 0, minutes = 0] =
+    OFFSET_QUERY.exec(query.trim()) ?? [];
+  // `match` is '' for an empty query.
+  if (!match) return null;
+  const magnitudeMinutes = Number(hours) * 60 + Number(minutes);
+  // Subtraction avoids −0.
+  return sign === '+' ? magnitudeMinutes : 0 - magnitudeMinutes;
 };

@@ -13,6 +13,11 @@ const MIN_MAP_HEIGHT = 150;
 const PAGE_CHROME_HEIGHT = 80;
 const FIELDS_HEIGHT = 460;
 
+export const useIsMapBeside = (): boolean => {
+  const { isWide, isLandscape } = useWindowLayout();
+  return useIsMapAvailable() && isWide && isLandscape;
+};
+
 /** The map takes the height that the rest of the page leaves. */
 const useMapHeight = (isBeside: boolean): number => {
   const { height } = useWindowDimensions();
@@ -32,8 +37,7 @@ interface MapLayoutProps {
 /** Puts the map above the fields or, in a wide landscape window, beside them. */
 export const MapLayout = ({ marker, onPick, children }: MapLayoutProps) => {
   const activeLocation = useActiveLocation();
-  const { isWide, isLandscape } = useWindowLayout();
-  const isBeside = useIsMapAvailable() && isWide && isLandscape;
+  const isBeside = useIsMapBeside();
   const mapHeight = useMapHeight(isBeside);
 
   return (

@@ -6,18 +6,18 @@ import { navigateBack } from '@/actions/navigation';
 import { Button } from '@/components/Button';
 import { ConfirmSheet } from '@/components/ConfirmSheet';
 import { IconButton } from '@/components/IconButton';
-import { TimezoneList } from '@/components/locations/TimezoneList';
 import { Page } from '@/components/Page';
 import { PageHeader } from '@/components/PageHeader';
 import { Sheet } from '@/components/Sheet';
 import { TextField } from '@/components/TextField';
-import { useNowMs } from '@/hooks/useNowMs';
+import { formatElevationUnit } from '@/helpers/format';
 import { usePreferences } from '@/hooks/usePreferences';
 import type { Place } from '@/types/location';
 
 import { CoordinatesSection } from './CoordinatesSection';
-import { MapLayout } from './MapLayout';
+import { MapLayout, useIsMapBeside } from './MapLayout';
 import { TimezoneField } from './TimezoneField';
+import { TimezoneList } from './TimezoneList';
 import { usePlaceForm } from './usePlaceForm';
 
 /** The iOS number pads have no minus, and an elevation can be negative. */
@@ -31,8 +31,8 @@ interface PlaceFormProps {
 
 export const PlaceForm = ({ place }: PlaceFormProps) => {
   const { t } = useTranslation();
-  const nowMs = useNowMs();
-  const { units, clockFormat } = usePreferences();
+  const { units } = usePreferences();
+  const isMapBeside = useIsMapBeside();
   const form = usePlaceForm(place);
   const { name, coordinates, elevation, observer, timezoneState } = form;
   const [isSubmitted, setIsSubmitted] = useState(false);
@@ -61,6 +61,7 @@ export const PlaceForm = ({ place }: PlaceFormProps) => {
     <Page>
       <PageHeader
         title={t(place ? 'locations.form.editTitle' : 'common.noLocation.add')}
+        isFullWidth={isMapBeside}
         onBack={navigateBack}
       >
         {place && (
@@ -101,7 +102,7 @@ export const PlaceForm = ({ place }: PlaceFormProps) => {
           ref={elevationRef}
           label={t('locations.form.elevation')}
           placeholder={t('locations.form.optional')}
-          unit={t(`format.lengthUnits.${units === 'metric' ? 'm' : 'ft'}`)}
+          unit={formatElevationUnit(units)}
           value={elevation.text}
           error={
             isSubmitted && !elevation.result.ok
@@ -124,8 +125,6 @@ export const PlaceForm = ({ place }: PlaceFormProps) => {
       >
         <TimezoneList
           selectedTimezone={timezoneState.timezone}
-          nowMs={nowMs}
-          clockFormat={clockFormat}
           onSelect={selectTimezone}
         />
       </Sheet>

@@ -1,40 +1,32 @@
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, View } from 'react-native';
 
+import { AppText } from '@/components/AppText';
+import { ListRow } from '@/components/ListRow';
+import { SearchField } from '@/components/SearchField';
+import { Spinner } from '@/components/Spinner';
 import { formatTime, formatUtcOffset, joinFacts } from '@/helpers/format';
-import {
-  createTimezoneEntries,
-  filterTimezoneEntries,
-  splitTimezoneName,
-} from '@/helpers/locations/timezone-search';
-import type { ClockFormat } from '@/types/settings';
+import { splitTimezoneName } from '@/helpers/locations/timezone-search';
+import { useNowMs } from '@/hooks/useNowMs';
+import { usePreferences } from '@/hooks/usePreferences';
 
-import { AppText } from '../AppText';
-import { ListRow } from '../ListRow';
-import { SearchField } from '../SearchField';
+import { useTimezoneSearch } from './useTimezoneSearch';
 
 interface TimezoneListProps {
   selectedTimezone: string | null;
-  nowMs: number;
-  clockFormat: ClockFormat;
   onSelect: (timezone: string) => void;
 }
 
 export const TimezoneList = ({
   selectedTimezone,
-  nowMs,
-  clockFormat,
   onSelect,
 }: TimezoneListProps) => {
   const { t } = useTranslation();
+  const nowMs = useNowMs();
+  const { clockFormat } = usePreferences();
   const [query, setQuery] = useState('');
-  // Fixed at mount, so that a selection does not reorder the rows.
-  const [entries] = useState(() => createTimezoneEntries(selectedTimezone));
-  const matches = useMemo(
-    () => filterTimezoneEntries(entries, query, nowMs),
-    [entries, query, nowMs],
-  );
+  const { matches, isComplete } = useTimezoneSearch(query, selectedTimezone);
 
   const renderRow = (timezone: string) => {
     const { city, region } = splitTimezoneName(timezone);
@@ -67,10 +59,13 @@ export const TimezoneList = ({
         renderItem={({ item }) => renderRow(item.timezone)}
         keyboardShouldPersistTaps="handled"
         windowSize={5}
+        ListFooterComponent={isComplete ? null : <Spinner />}
         ListEmptyComponent={
-          <AppText color="muted" className="py-6 text-center">
-            {t('locations.timezone.noMatch')}
-          </AppText>
+          isComplete ? (
+            <AppText color="muted" className="py-6 text-center">
+              {t('locations.timezone.noMatch')}
+            </AppText>
+          ) : null
         }
       />
     </View>
