@@ -214,6 +214,12 @@ describe('the current position entry', () => {
     ).toBeOnTheScreen();
   });
 
+  it('reports a failed time zone lookup as such', async () => {
+    const findTimezone = () => Promise.reject(new Error('Read failed'));
+    await renderLocations({ places, services: { findTimezone } });
+    expect(screen.getByText(/^No time zone for your/)).toBeOnTheScreen();
+  });
+
   it('retries after a failure', async () => {
     const { changeScenario } = await renderLocations({
       places,

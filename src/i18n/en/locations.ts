@@ -19,6 +19,7 @@ export const locations = {
     blocked: 'Tap to allow location access in settings',
     waitingHint: 'This can take a minute',
     failedHint: 'Check that location is on',
+    noTimezoneHint: 'Free up storage and try again',
     accuracy: 'Within {{distance}}',
     age: '{{age}} ago',
     waiting: 'Finding your position… Without a signal this can take a minute.',

@@ -23,12 +23,15 @@ const useGpsStatusLines = (): string[] => {
   const { t } = useTranslation();
   const permission = useGpsStore((gps) => gps.permission) ?? 'undetermined';
   const status = useGpsStore((gps) => gps.status);
+  const failure = useGpsStore((gps) => gps.failure);
   const lastGps = locationStore.useData((data) => data.lastGps);
   const nowMs = useNowMs();
   const { units } = usePreferences();
 
   if (permission !== 'granted') return [t(`locations.gps.${permission}`)];
-  if (status === 'failed')
+  if (failure === 'noTimezone')
+    return [t('common.gps.noTimezoneTitle'), t('locations.gps.noTimezoneHint')];
+  if (failure === 'noPosition')
     return [t('common.gps.failedTitle'), t('locations.gps.failedHint')];
   if (status !== 'located' || !lastGps)
     return [t('common.gps.waitingTitle'), t('locations.gps.waitingHint')];

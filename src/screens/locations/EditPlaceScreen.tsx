@@ -1,9 +1,9 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useMemo } from 'react';
 
+import { NotFoundScreen } from '@/screens/root/NotFoundScreen';
 import { placesStore } from '@/stores/places.store';
 
-import { NotFoundScreen } from '../root/NotFoundScreen';
 import { PlaceForm } from './PlaceForm';
 
 export const EditPlaceScreen = () => {

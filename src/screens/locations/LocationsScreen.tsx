@@ -25,8 +25,7 @@ const useFixOnMount = (): void => {
   const services = useServices();
   const isGranted = useGpsStore(({ permission }) => permission === 'granted');
   useEffect(() => {
-    if (isGranted && useGpsStore.getState().status !== 'locating')
-      void locateDevice(services);
+    if (isGranted) void locateDevice(services);
   }, [isGranted, services]);
 };
 
@@ -76,7 +75,11 @@ export const LocationsScreen = () => {
   return (
     <Page>
       <View className="flex-1">
-        <PageHeader title={t('locations.title')} onBack={navigateBack} />
+        <PageHeader
+          isFullWidth
+          title={t('locations.title')}
+          onBack={navigateBack}
+        />
         {hasPlaces && (
           <View className="px-4 pb-2.5">
             <SearchField
