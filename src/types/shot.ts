@@ -17,6 +17,7 @@ export interface Shot extends ShotDraft {
   id: string;
 }
 
+// At three bytes per character, these limits fit Android's 2 MB per stored value.
 export const MAX_SHOT_COUNT = 500;
 export const MAX_SHOT_TITLE_LENGTH = 80;
 export const MAX_SHOT_NOTES_LENGTH = 1000;
