@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 
 import { Page } from '@/components/Page';
 import { Spinner } from '@/components/Spinner';
+import { NotFoundScreen } from '@/screens/root/NotFoundScreen';
 
-import { NotFoundScreen } from '../root/NotFoundScreen';
 import { ShotEditor } from './ShotEditor';
 import { useRouteShot } from './useRouteShot';
 

@@ -12,6 +12,8 @@ import { SplitView } from '@/components/SplitView';
 import { formatAngleParam } from '@/helpers/shots/search-text';
 import { useActiveLocation } from '@/hooks/useActiveLocation';
 import { useWindowLayout } from '@/hooks/useWindowLayout';
+import { GpsDeniedBanner } from '@/screens/shared/GpsDeniedBanner';
+import { NoLocationState } from '@/screens/shared/NoLocationState';
 import {
   startShotSearch,
   updateFinderForm,
@@ -19,8 +21,6 @@ import {
 } from '@/stores/shot-finder.store';
 import type { ShotSearch } from '@/types/shot-search';
 
-import { GpsDeniedBanner } from '../shared/GpsDeniedBanner';
-import { NoLocationState } from '../shared/NoLocationState';
 import { ShotFinderForm } from './ShotFinderForm';
 import { ShotMatches } from './ShotMatches';
 

@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { openShot } from '@/actions/shot-navigation';
 import { Page } from '@/components/Page';
 import { createId } from '@/helpers/id';
+import { NotFoundScreen } from '@/screens/root/NotFoundScreen';
 import { useServices } from '@/services';
 import { useShotDraftStore } from '@/stores/shot-draft.store';
 
-import { NotFoundScreen } from '../root/NotFoundScreen';
 import { ShotEditor } from './ShotEditor';
 
 export const NewShotScreen = () => {

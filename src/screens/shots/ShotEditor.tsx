@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { navigateBack } from '@/actions/navigation';
@@ -16,7 +16,7 @@ import { formatShotTime } from '@/helpers/shots/shot-text';
 import { useFormExit } from '@/hooks/useFormExit';
 import { usePreferences } from '@/hooks/usePreferences';
 import { upsertShot } from '@/stores/shots.store';
-import { showToast } from '@/stores/toast.store';
+import { hideToast, showToast } from '@/stores/toast.store';
 import type { Shot } from '@/types/shot';
 import type { Toast } from '@/types/toast';
 
@@ -43,6 +43,9 @@ export const ShotEditor = ({
   const { discardSheetProps, exitForm } = useFormExit(
     shot.title !== initialShot.title || shot.notes !== initialShot.notes,
   );
+
+  // "View" in the toast of the previous save would open a screen over unsaved text.
+  useEffect(hideToast, []);
 
   const saveShot = async () => {
     setIsSubmitted(true);

@@ -16,6 +16,7 @@ import { toShotSite } from '@/helpers/shots/saved-shots';
 import { createShotSearch } from '@/helpers/shots/search';
 import { computeBearingErrorDeg } from '@/helpers/shots/sightline';
 import { usePreferences } from '@/hooks/usePreferences';
+import { StaleFixBanner } from '@/screens/shared/StaleFixBanner';
 import { useServices } from '@/services';
 import {
   updateFinderForm,
@@ -24,7 +25,6 @@ import {
 import type { ActiveLocation } from '@/types/location';
 import type { ShotSearch } from '@/types/shot-search';
 
-import { StaleFixBanner } from '../shared/StaleFixBanner';
 import { DirectionFields } from './DirectionFields';
 import { LandmarkFields } from './LandmarkFields';
 import { useTargetFields } from './useTargetFields';

@@ -4,9 +4,9 @@ import { navigateBack } from '@/actions/navigation';
 import { deleteShot } from '@/actions/shots';
 import { Page } from '@/components/Page';
 import { Spinner } from '@/components/Spinner';
+import { NotFoundScreen } from '@/screens/root/NotFoundScreen';
 import type { Shot } from '@/types/shot';
 
-import { NotFoundScreen } from '../root/NotFoundScreen';
 import { ShotDetail } from './ShotDetail';
 import { useRouteShot } from './useRouteShot';
 
