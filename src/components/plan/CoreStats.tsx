@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { computePosition } from '@/astronomy';
 import {
@@ -8,34 +8,27 @@ import {
   formatTime,
   joinFacts,
 } from '@/helpers/format';
-import { useLayoutSize } from '@/hooks/useLayoutSize';
 
 import { Stat } from '../Stat';
 import { ValueRow } from '../ValueRow';
 import { CorePassStats } from './CorePassStats';
 import type { PlanCardProps } from './props';
 
-/** Fits three 24-hour times and the position at a font scale of 1. */
-const MIN_SINGLE_ROW_WIDTH = 300;
-
 interface CoreStatsProps extends PlanCardProps {
   nightDate: string;
+  /** Puts the position below the three times instead of beside them. */
+  isCompact: boolean;
 }
 
-/** The core's rise, transit and set, with its position beside or below them. */
+/** The core's rise, transit, set and position. */
 export const CoreStats = ({
   site,
   instantMs,
   timeFormat,
   nightDate,
+  isCompact,
 }: CoreStatsProps) => {
   const { t } = useTranslation();
-  const { fontScale } = useWindowDimensions();
-  const { size, onLayout } = useLayoutSize();
-  const isSingleRow =
-    timeFormat.clockFormat === '24' &&
-    (!size || size.width >= MIN_SINGLE_ROW_WIDTH * fontScale);
-
   const { azimuthDeg, altitudeDeg } = computePosition('core', site, instantMs);
   const position = {
     label: t('plan.azimuthAndAltitude'),
@@ -43,14 +36,14 @@ export const CoreStats = ({
   };
 
   return (
-    <View className="gap-2.5" onLayout={onLayout}>
-      <View className="flex-row justify-between gap-3">
+    <>
+      <View className="flex-row flex-wrap justify-between gap-x-3 gap-y-2">
         <CorePassStats
           site={site}
           nightDate={nightDate}
           timeFormat={timeFormat}
         />
-        {isSingleRow && (
+        {!isCompact && (
           <View className="min-w-[116px]">
             <Stat
               {...position}
@@ -61,7 +54,7 @@ export const CoreStats = ({
           </View>
         )}
       </View>
-      {!isSingleRow && <ValueRow {...position} />}
-    </View>
+      {isCompact && <ValueRow {...position} />}
+    </>
   );
 };

@@ -7,16 +7,28 @@ import { AppText } from '../AppText';
 
 interface HeadlineProps extends HeadlineText {
   accessory?: ReactNode;
+  /** Puts `accessory` beside `subtitle`, which leaves `title` the whole width. */
+  isCompact?: boolean;
 }
 
-export const Headline = ({ title, subtitle, accessory }: HeadlineProps) => (
+export const Headline = ({
+  title,
+  subtitle,
+  accessory,
+  isCompact = false,
+}: HeadlineProps) => (
   <View className="gap-0.5">
     <View className="flex-row items-center gap-2">
       <AppText role="heading" variant="heading" className="flex-1">
         {title}
       </AppText>
-      {accessory}
+      {!isCompact && accessory}
     </View>
-    <AppText color="muted">{subtitle}</AppText>
+    <View className="flex-row items-center gap-2">
+      <AppText color="muted" className="flex-1">
+        {subtitle}
+      </AppText>
+      {isCompact && accessory}
+    </View>
   </View>
 );
