@@ -2,12 +2,13 @@ import {
   computeLightPhase,
   computePosition,
   getMidpointMs,
+  type Interval,
   type Night,
 } from '@/astronomy';
 import { i18n } from '@/i18n';
 import type { Site } from '@/types/location';
 
-import { DAY_MS, roundToMinute } from '../duration';
+import { DAY_MS, HOUR_MS, roundToMinute } from '../duration';
 import {
   formatBearing,
   formatDuration,
@@ -64,6 +65,10 @@ export const describeCoreWindow = (
   };
 };
 
+/** At high latitudes a golden hour can last all night and span 90° of azimuth. */
+const getFirstHourMidpointMs = ({ startMs, endMs }: Interval): number =>
+  getMidpointMs({ startMs, endMs: Math.min(endMs, startMs + HOUR_MS) });
+
 /**
  * Gives the current or next golden or blue hour, or why there is none. Returns
  * null if the core's window comes first.
@@ -91,7 +96,7 @@ export const describeNextLight = (
   const sun = computePosition(
     'sun',
     site,
-    untilStartMs > 0 ? getMidpointMs(opportunity) : instantMs,
+    untilStartMs > 0 ? getFirstHourMidpointMs(opportunity) : instantMs,
   );
   const direction = i18n.t('plan.next.sunDirection', {
     bearing: formatBearing(sun.azimuthDeg),
