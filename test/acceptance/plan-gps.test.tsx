@@ -60,6 +60,18 @@ describe('Plan without saved places', () => {
     expect(screen.getByText('No GPS position')).toBeOnTheScreen();
   });
 
+  it('sends no second request while one is pending', async () => {
+    const { changeScenario, services } = await renderApp({
+      scenario: { gpsSignal: 'searching' },
+    });
+    const getPosition = jest.spyOn(services.location, 'getPosition');
+
+    await changeScenario({ isForeground: false });
+    await changeScenario({ isForeground: true });
+
+    expect(getPosition).not.toHaveBeenCalled();
+  });
+
   it('retries after a GPS failure', async () => {
     const { changeScenario } = await renderApp({
       scenario: { gpsSignal: 'unavailable' },

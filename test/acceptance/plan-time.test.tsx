@@ -1,11 +1,13 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { ScrollView } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import {
   fireGestureHandler,
   getByGestureTestId,
 } from 'react-native-gesture-handler/jest-utils';
 
+import { openPlanAt } from '@/actions/navigation';
 import * as hourAngle from '@/astronomy/hour-angle';
 
 import { AMMERSEE } from '../../dev/sample-places';
@@ -77,6 +79,31 @@ describe('time scrubber', () => {
     expectDate('Sun 20 Jun');
   });
 
+  it('reports the position at which a drag pauses', async () => {
+    await renderPlan();
+    // `fireGestureHandler` always ends the gesture.
+    const { handlers } = getByGestureTestId('scrub');
+
+    await act(async () => {
+      handlers.onStart();
+      handlers.onChange({ changeX: -15, velocityX: -900 });
+      handlers.onChange({ changeX: -15, velocityX: -900 });
+    });
+    await advanceTime();
+
+    expectTime('10:17');
+  });
+
+  it('continues from a time that was set elsewhere', async () => {
+    await renderPlan();
+    await dragScrubber(-45, -900);
+    await pressButton('Now');
+
+    await dragScrubber(-15, -900);
+
+    expectTime('09:17');
+  });
+
   it('moves one minute for a screen reader step', async () => {
     await renderPlan();
     stepScrubber('decrement');
@@ -139,6 +166,15 @@ describe('plan time', () => {
     stepScrubber('hourLater');
     await restartApp();
     expectTime('08:17');
+  });
+
+  it('remounts the scroll view when another screen sets it', async () => {
+    await renderPlan();
+    const scrollView = screen.UNSAFE_getByType(ScrollView).instance;
+
+    await act(async () => openPlanAt(Date.parse('2027-07-01T20:00Z')));
+
+    expect(screen.UNSAFE_getByType(ScrollView).instance).not.toBe(scrollView);
   });
 
   it('keeps the local time when stepping over a daylight-saving change', async () => {
