@@ -8,6 +8,16 @@ export const navigateBack = (): void => {
   else router.replace('/');
 };
 
+/** Navigating to a tab from above the tabs would push a second tab navigator. */
+export const dismissToTabs = (): void => {
+  if (router.canDismiss()) router.dismissAll();
+};
+
+export const returnToPlan = (): void => {
+  dismissToTabs();
+  router.navigate('/');
+};
+
 export const openLocations = (): void => router.navigate('/locations');
 
 export const openNewPlace = (): void => router.navigate('/locations/new');

@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
 
 import { AMMERSEE } from '../../dev/sample-places';
 import { pressButton, renderApp } from '../app';
@@ -29,6 +30,20 @@ describe('storage problems', () => {
 
     expect(screen.getByLabelText('Change time, 11:00 AM')).toBeOnTheScreen();
   });
+});
+
+describe('unknown link', () => {
+  it.each(['/missing', '/locations/deleted', '/tools/missing'])(
+    'leaves only Plan on the stack after "Go to Plan" on %s',
+    async (path) => {
+      await renderApp({ path, places: [AMMERSEE] });
+
+      await pressButton('Go to Plan');
+
+      expect(screen).toHavePathname('/');
+      expect(router.canDismiss()).toBe(false);
+    },
+  );
 });
 
 describe('error boundary', () => {

@@ -1,6 +1,6 @@
-import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
+import { returnToPlan } from '@/actions/navigation';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { Page } from '@/components/Page';
@@ -16,10 +16,7 @@ export const NotFoundScreen = () => {
           title={t('common.notFound.title')}
           message={t('common.notFound.message')}
         >
-          <Button
-            label={t('common.notFound.action')}
-            onPress={() => router.replace('/')}
-          />
+          <Button label={t('common.notFound.action')} onPress={returnToPlan} />
         </EmptyState>
       </PageScroll>
     </Page>
