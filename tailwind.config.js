@@ -1,3 +1,5 @@
+const path = require('node:path');
+
 const { FONT_FAMILIES } = require('./src/theme/font-families');
 const { DEFAULT_PALETTE } = require('./src/theme/palette');
 
@@ -7,10 +9,8 @@ const paletteColors = Object.fromEntries(
 
 /** @type {import('tailwindcss').Config} */
 module.exports = {
-  content: {
-    relative: true,
-    files: ['./app/**/*.tsx', './src/**/*.tsx', './watch/src/**/*.tsx'],
-  },
+  // Absolute, because each Expo project root re-exports this config.
+  content: [path.join(__dirname, '{app,src,watch/src}/**/*.tsx')],
   presets: [require('nativewind/preset')],
   darkMode: 'class',
   // `font-medium` and its siblings select a font family instead.
