@@ -1,4 +1,4 @@
-// Fails if an exported bundle's source map lists a module that must not ship.
+// Fails if an exported bundle lacks its styles or has a module that must not ship.
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 
@@ -6,6 +6,8 @@ const NON_PRODUCTION_SOURCE =
   /^(?!.*node_modules\/)(.*\/)?((dev|test|e2e)\/|[^/]*\.test\.)/;
 const PHONE_ONLY_SOURCE =
   /node_modules\/(expo-camera|expo-iap|react-native-maps|geo-tz|browser-geo-tz)\//;
+
+const INJECTED_STYLES = /injectData\)?\(+\{"?\$compiled.*"text-primary":/;
 
 const BUNDLES = [
   {
@@ -22,17 +24,18 @@ const BUNDLES = [
   },
 ];
 
-const listSources = (directory: string): string[] =>
+const readFiles = (directory: string, extension: string): string[] =>
   readdirSync(directory)
-    .filter((fileName) => fileName.endsWith('.map'))
-    .flatMap(
-      (fileName) =>
-        JSON.parse(readFileSync(path.join(directory, fileName), 'utf8'))
-          .sources,
-    );
+    .filter((fileName) => fileName.endsWith(extension))
+    .map((fileName) => readFileSync(path.join(directory, fileName), 'utf8'));
 
 for (const { directory, forbiddenPatterns } of BUNDLES) {
-  const sources = listSources(directory);
+  if (!readFiles(directory, '.js').some((code) => INJECTED_STYLES.test(code))) {
+    throw new Error(`The bundle in ${directory} injects no NativeWind styles`);
+  }
+  const sources: string[] = readFiles(directory, '.map').flatMap(
+    (text) => JSON.parse(text).sources,
+  );
   if (!sources.some((source) => source.includes('src/astronomy/'))) {
     throw new Error(`The source maps in ${directory} list no app code`);
   }

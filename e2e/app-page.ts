@@ -83,6 +83,11 @@ export const openApp = async (
     timeout: NAVIGATION_TIMEOUT_MS,
   });
   await page.waitForFunction(() => document.getElementById('root')?.innerText);
+  const hasStyles = await page
+    .locator('.flex-1')
+    .first()
+    .evaluate((element) => getComputedStyle(element).flexGrow === '1');
+  if (!hasStyles) faults.push('The Tailwind classes have no effect');
   return { page, faults };
 };
 
