@@ -45,10 +45,16 @@ export const FindShotButton = ({ getAttitude }: FindShotButtonProps) => {
     >
       {!isNarrow && <Icon name="image-search-outline" color="accent" />}
       <View className="shrink">
-        <AppText variant="label" numberOfLines={1}>
+        <AppText variant="label" numberOfLines={1} adjustsFontSizeToFit>
           {t('sky.findShot')}
         </AppText>
-        <AppText variant="caption" color="secondary" isTabular>
+        <AppText
+          variant="caption"
+          color="secondary"
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          isTabular
+        >
           {readout}
         </AppText>
       </View>
