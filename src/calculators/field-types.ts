@@ -64,16 +64,18 @@ export const createPresets = (
 export const createQuantityField = (
   unit: UnitKey,
   options: Range & { presets: number[]; unitAliases?: string[] },
-): Field => ({
-  min: options.min,
-  max: options.max,
-  unit,
-  inputKind: 'decimal',
-  presets: createPresets(options.presets),
-  parseText: (text) =>
-    parseNumber(text, [getUnitSymbol(unit), ...(options.unitAliases ?? [])]),
-  formatValue: (value) => formatQuantity(value, unit),
-});
+): Field => {
+  const unitSuffixes = [getUnitSymbol(unit), ...(options.unitAliases ?? [])];
+  return {
+    min: options.min,
+    max: options.max,
+    unit,
+    inputKind: 'decimal',
+    presets: createPresets(options.presets),
+    parseText: (text) => parseNumber(text, unitSuffixes),
+    formatValue: (value) => formatQuantity(value, unit),
+  };
+};
 
 export const createDurationField = (
   options: Range & { presets: number[] },
