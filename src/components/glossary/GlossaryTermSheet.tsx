@@ -32,7 +32,7 @@ export const GlossaryTermSheet = ({
   const { term, definition, related } = getGlossaryTerm(visibleTermId);
   return (
     <Sheet isOpen={termId !== null} title={term} onClose={onClose}>
-      <AppText aria-live="polite" color="secondary">
+      <AppText accessibilityLiveRegion="polite" color="secondary">
         {definition}
       </AppText>
       <SectionHeader title={t('glossary.related')} />
