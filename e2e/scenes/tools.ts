@@ -33,6 +33,9 @@ const enterInvalidAperture = async (page: Page) => {
   assert.deepEqual(await field.boundingBox(), expectedBox);
 };
 
+/** The history renders last, after the figure and chips are measured. */
+const waitForHistory = (page: Page) => page.getByText('Recent').waitFor();
+
 const openCameraPicker = (page: Page) => pressButton(page, /^Camera,/);
 
 export const scenes: Scene[] = [
@@ -40,6 +43,7 @@ export const scenes: Scene[] = [
   ...CALCULATOR_IDS.map((id) => ({
     name: `tools-${id}`,
     path: `/tools/${id}`,
+    prepare: waitForHistory,
     variants: CALCULATOR_VARIANTS[id],
   })),
   {

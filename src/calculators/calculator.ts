@@ -12,7 +12,7 @@ import type { Units } from '@/types/settings';
 import { FIELDS } from './fields';
 import { readField } from './read-field';
 
-export type ResultId = keyof typeof calculators.results;
+type ResultId = keyof typeof calculators.results;
 
 export type FieldErrors = Partial<Record<FieldId, string>>;
 
@@ -31,7 +31,7 @@ interface Result<Rows> {
   figure?: FigureData;
 }
 
-export type CalculatorResult = Result<Partial<Record<ResultId, string>>>;
+type CalculatorResult = Result<Partial<Record<ResultId, string>>>;
 
 /** Has `errors` if any input is invalid, and `result` otherwise. */
 export interface Evaluation {

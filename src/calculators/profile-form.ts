@@ -34,7 +34,7 @@ type NumberFieldId = keyof typeof NUMBER_FIELDS;
 
 export type ProfileTexts = Record<NumberFieldId | 'name', string>;
 
-export type ProfileValues = Omit<CameraProfile, 'id' | 'isDefault'>;
+type ProfileValues = Omit<CameraProfile, 'id' | 'isDefault'>;
 
 /** Each value is null until the fields that it depends on are valid. */
 export interface ProfileReading {

@@ -17,7 +17,7 @@ export const SENSOR_FORMATS = [
   { key: 'mediumFormat', sensorWmm: 43.8, sensorHmm: 32.9 },
 ] as const;
 
-export type SensorFormat = (typeof SENSOR_FORMATS)[number];
+type SensorFormat = (typeof SENSOR_FORMATS)[number];
 
 export const getSensorFormatName = ({ key }: SensorFormat): string =>
   i18n.t(`cameraProfiles.formats.${key}`);

@@ -32,7 +32,7 @@ export const OfferLayout = ({ controls, children }: OfferLayoutProps) => {
   }
 
   return (
-    <View className="max-h-[690px] w-full max-w-[560px] flex-1 self-center">
+    <View className="max-h-[690px] w-full max-w-[720px] flex-1 self-center">
       <ScrollView contentContainerClassName="grow gap-4 px-4 pb-2.5">
         {!isShort && <DuskIllustration />}
         {children}

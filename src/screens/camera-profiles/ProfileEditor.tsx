@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { shallow } from 'zustand/shallow';
 
 import { deleteProfile, saveProfile } from '@/actions/camera-profiles';
@@ -59,40 +58,38 @@ export const ProfileEditor = ({ profile, onSaved }: ProfileEditorProps) => {
 
   return (
     <Page>
-      <View className="w-full max-w-[720px] flex-1 self-center">
-        <PageHeader
-          title={t(
-            profile
-              ? 'cameraProfiles.editor.editTitle'
-              : 'cameraProfiles.editor.newTitle',
-          )}
-          onBack={navigateBack}
-        >
-          {profile && (
-            <IconButton
-              icon="trash-can-outline"
-              label={t('cameraProfiles.editor.delete')}
-              onPress={() => {
-                deleteProfile(profile);
-                exitForm();
-              }}
-            />
-          )}
-        </PageHeader>
-        <PageScroll>
-          <ProfileForm
-            texts={texts}
-            reading={reading}
-            isSubmitted={isSubmitted}
-            onChange={(changes) => setTexts({ ...texts, ...changes })}
+      <PageHeader
+        title={t(
+          profile
+            ? 'cameraProfiles.editor.editTitle'
+            : 'cameraProfiles.editor.newTitle',
+        )}
+        onBack={navigateBack}
+      >
+        {profile && (
+          <IconButton
+            icon="trash-can-outline"
+            label={t('cameraProfiles.editor.delete')}
+            onPress={() => {
+              deleteProfile(profile);
+              exitForm();
+            }}
           />
-          <Button
-            label={t('common.save')}
-            isBusy={!isLoaded}
-            onPress={submitForm}
-          />
-        </PageScroll>
-      </View>
+        )}
+      </PageHeader>
+      <PageScroll>
+        <ProfileForm
+          texts={texts}
+          reading={reading}
+          isSubmitted={isSubmitted}
+          onChange={(changes) => setTexts({ ...texts, ...changes })}
+        />
+        <Button
+          label={t('common.save')}
+          isBusy={!isLoaded}
+          onPress={submitForm}
+        />
+      </PageScroll>
       <ConfirmSheet {...discardSheetProps} />
     </Page>
   );
