@@ -11,7 +11,6 @@ import {
   type Observer,
 } from '@/astronomy';
 import { usePalette } from '@/theme/PaletteProvider';
-import { getSkyPalette } from '@/theme/sky-palette';
 
 import { MoonGlyph } from './MoonGlyph';
 import { SkyTile } from './SkyTile';
@@ -47,7 +46,6 @@ export const LightThumbnail = memo(function LightThumbnail({
   body = 'sun',
 }: LightThumbnailProps) {
   const palette = usePalette();
-  const { star, sunDisc } = getSkyPalette(palette);
   const { sunY, starOpacity } = SCENES[computeLightPhase(observer, instantMs)];
 
   return (
@@ -60,13 +58,13 @@ export const LightThumbnail = memo(function LightThumbnail({
       <Svg width={SIZE} height={SIZE}>
         <Path
           d={STARS_PATH}
-          stroke={star}
+          stroke={palette.moon}
           strokeLinecap="round"
           strokeOpacity={starOpacity}
           strokeWidth={1.5}
         />
         {body === 'sun' && sunY !== undefined && (
-          <Circle cx={38} cy={sunY} r={DISC_RADIUS} fill={sunDisc} />
+          <Circle cx={38} cy={sunY} r={DISC_RADIUS} fill={palette.sun} />
         )}
         <Path d={FAR_RIDGE_PATH} fill={palette.raised} />
         <Path d={NEAR_RIDGE_PATH} fill={palette.dark} />

@@ -10,7 +10,7 @@ import { MapField, useIsMapAvailable } from '@/screens/shared/MapField';
 
 const MIN_MAP_HEIGHT = 150;
 /** The page header and the padding below the content. */
-const PAGE_CHROME_HEIGHT = 80;
+const PAGE_CHROME_HEIGHT = 84;
 const FIELDS_HEIGHT = 460;
 
 export const useIsMapBeside = (): boolean => {

@@ -77,7 +77,7 @@ export const PlaceForm = ({ place }: PlaceFormProps) => {
           isBusy={form.isSaving}
           isDisabled={form.isClosing}
           onPress={submitForm}
-          className="mx-2.5 my-2 min-w-20"
+          className="mx-2.5 my-1 min-w-20"
         />
       </PageHeader>
       <MapLayout marker={observer} onPick={form.pickCoordinates}>
