@@ -5,12 +5,7 @@ import { setSkyMode, skyStore } from '@/stores/sky.store';
 import type { NamedSite, Site } from '@/types/location';
 
 import { activateSite } from './active-location';
-import { openPlanAt } from './navigation';
-
-/** Navigating to a tab from above the tabs would push a second tab navigator. */
-const dismissToTabs = (): void => {
-  if (router.canDismiss()) router.dismissAll();
-};
+import { dismissToTabs, openPlanAt } from './navigation';
 
 export const openShotFinder = (): void => router.navigate('/find-shot');
 

@@ -13,6 +13,7 @@ import {
   formatCountdown,
   formatShotTime,
 } from '@/helpers/shots/shot-text';
+import { useWindowLayout } from '@/hooks/useWindowLayout';
 import type { Shot } from '@/types/shot';
 
 import { Badge } from '../Badge';
@@ -35,6 +36,7 @@ export const ShotSummary = ({
   skyHeight,
 }: ShotSummaryProps) => {
   const { t } = useTranslation();
+  const { isNarrow } = useWindowLayout();
   const { site, instantMs } = shot;
 
   return (
@@ -53,6 +55,7 @@ export const ShotSummary = ({
             formatShotTime(shot, timeFormat.clockFormat),
             formatUtcOffset(instantMs, site.timezone),
           )}
+          isCompact={isNarrow}
           accessory={
             <Badge
               label={formatCountdown(shot, nowMs)}
