@@ -82,6 +82,11 @@ describe('the shot finder form', () => {
     expectLabel('Altitude, 2.41°');
   });
 
+  it('names the alternatives to the map while offline', async () => {
+    await renderFinder({ scenario: { isOnline: false } });
+    expectText('Map needs a connection; enter coordinates or a direction.');
+  });
+
   it('takes the landmark from the map', async () => {
     const { services } = await renderFinder();
     fireEvent(screen.UNSAFE_getByType(services.mapPicker.MapView), 'pick', {

@@ -12,7 +12,7 @@ export const shots = {
     camera: 'Camera position',
     targetKinds: { landmark: 'Landmark', direction: 'Direction' },
     coreHint:
-      'Only times when the core is visible count: a dark sky, no bright moon and at least 5° high.',
+      'The core counts only while visible: a dark sky, no bright moon and at least 5° high.',
     coordinates: 'Landmark coordinates',
     coordinatesPlaceholder: 'Latitude, longitude or a map link',
     height: 'Height above the camera',
@@ -32,6 +32,11 @@ export const shots = {
     toleranceHint: 'The sun and the moon are each about 0.5° wide.',
     period: 'Dates',
     submit: 'Find dates',
+  },
+  map: {
+    hint: 'Tap the landmark on the map',
+    offline: 'Map needs a connection; enter coordinates or a direction.',
+    noKey: 'This version has no map; enter coordinates or a direction.',
   },
   errors: {
     range: 'Must be from {{min}} to {{max}}.',

@@ -45,6 +45,7 @@ export const MapLayout = ({ marker, onPick, children }: MapLayoutProps) => {
       <View className={isBeside ? 'flex-row gap-5' : 'gap-3.5'}>
         <View className={isBeside ? 'flex-1' : ''}>
           <MapField
+            keyPrefix="locations.map"
             marker={marker}
             initialCenter={activeLocation}
             height={mapHeight}

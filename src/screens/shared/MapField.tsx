@@ -14,14 +14,14 @@ import { settingsStore } from '@/stores/settings.store';
 /** The map reports no tile failure, so a missing `onLoad` stands for one. */
 export const MAP_LOAD_TIMEOUT_MS = 15 * SECOND_MS;
 
-const DEFAULT_HEIGHT = 240;
-
 interface MapFieldProps extends Omit<MapViewProps, 'onLoad'> {
-  height?: number;
+  height: number;
+  /** The prefix of the translation keys for the hint and the notes. */
+  keyPrefix: 'locations.map' | 'shots.map';
 }
 
 /** Mounts anew at each reconnection, which restarts the timeout. */
-const OnlineMap = ({ height = DEFAULT_HEIGHT, ...mapProps }: MapFieldProps) => {
+const OnlineMap = ({ height, keyPrefix, ...mapProps }: MapFieldProps) => {
   const { t } = useTranslation();
   const { MapView } = useServices().mapPicker;
   const isRedMode = settingsStore.useData((settings) => settings.isRedMode);
@@ -39,7 +39,7 @@ const OnlineMap = ({ height = DEFAULT_HEIGHT, ...mapProps }: MapFieldProps) => {
     return (
       <Banner
         icon="cloud-off-outline"
-        message={t('locations.map.offline')}
+        message={t(`${keyPrefix}.offline`)}
         actions={[
           { label: t('common.retry'), onPress: () => setStatus('loading') },
         ]}
@@ -63,7 +63,7 @@ const OnlineMap = ({ height = DEFAULT_HEIGHT, ...mapProps }: MapFieldProps) => {
           />
         )}
         {status === 'loaded' && !mapProps.marker && (
-          <Badge isTranslucent label={t('locations.map.hint')} />
+          <Badge isTranslucent label={t(`${keyPrefix}.hint`)} />
         )}
         {/* Opaque, because the native map is bright until its tiles arrive. */}
         {status === 'loading' && (
@@ -92,7 +92,7 @@ export const MapField = (props: MapFieldProps) => {
     <Banner
       icon={isOnline ? 'map-outline' : 'cloud-off-outline'}
       iconColor="muted"
-      message={t(isOnline ? 'locations.map.noKey' : 'locations.map.offline')}
+      message={t(`${props.keyPrefix}.${isOnline ? 'noKey' : 'offline'}`)}
     />
   );
 };

@@ -50,6 +50,7 @@ export const LandmarkFields = ({
   return (
     <>
       <MapField
+        keyPrefix="shots.map"
         marker={marker}
         initialCenter={camera}
         height={isShort ? SHORT_WINDOW_MAP_HEIGHT : MAP_HEIGHT}
