@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, screen } from '@testing-library/react-native';
+import { BackHandler, Platform } from 'react-native';
 
 import * as ephemeris from '@/astronomy/ephemeris';
 import { SkyStage } from '@/components/sky/SkyStage';
@@ -265,5 +266,18 @@ describe('alignment', () => {
     await pressButton('Cancel');
 
     expect(getSunDistance()).toBeLessThan(1);
+  });
+
+  it("cancels on Android's back button", async () => {
+    await renderSunView();
+    const platform = jest.replaceProperty(Platform, 'OS', 'android');
+    const addListener = jest.spyOn(BackHandler, 'addEventListener');
+    await startAlignment();
+    platform.restore();
+
+    const [, handleBackPress] = addListener.mock.lastCall;
+    await act(async () => handleBackPress());
+
+    expect(screen.queryByRole('button', { name: 'Cancel' })).toBeNull();
   });
 });

@@ -36,7 +36,7 @@ export const PeriodHeader = ({
     <View className="-mr-2.5 flex-row items-center">
       <AppText
         role="heading"
-        aria-live="polite"
+        accessibilityLiveRegion="polite"
         variant="heading"
         className="flex-1"
       >

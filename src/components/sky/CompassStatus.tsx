@@ -27,7 +27,11 @@ export const CompassStatus = ({ accuracy }: CompassStatusProps) => {
   return (
     <View className="w-full max-w-[320px] flex-row items-center gap-1.5 rounded-xl bg-translucent px-2 py-1.5">
       <Icon name="infinity" size={18} color="warning" />
-      <AppText aria-live="polite" variant="caption" className="flex-1">
+      <AppText
+        accessibilityLiveRegion="polite"
+        variant="caption"
+        className="flex-1"
+      >
         {t('sky.compass.hint')}
       </AppText>
     </View>

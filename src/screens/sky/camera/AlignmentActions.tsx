@@ -6,6 +6,7 @@ import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { IconButton } from '@/components/IconButton';
 import type { SightingTarget } from '@/helpers/sky/alignment';
+import { useBackButton } from '@/hooks/useBackButton';
 import {
   alignCameraTo,
   setAlignmentOffset,
@@ -36,6 +37,8 @@ export const AlignmentActions = ({
     setAlignmentOffset(initialOffset);
     onClose();
   };
+  useBackButton(cancelAlignment);
+
   const confirmSighting = (sightedTarget: SightingTarget) => {
     if (!alignCameraTo(sightedTarget)) {
       setMissedTargetName(sightedTarget.name);

@@ -31,7 +31,11 @@ export const CameraProblemBanner = ({
         size={20}
         color="warning"
       />
-      <AppText aria-live="polite" color="secondary" className="flex-1">
+      <AppText
+        accessibilityLiveRegion="polite"
+        color="secondary"
+        className="flex-1"
+      >
         {t(`sky.camera.${problem}`)}
       </AppText>
       {problem === 'denied' && (
