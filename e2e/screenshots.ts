@@ -6,6 +6,8 @@ import { pathToFileURL } from 'node:url';
 
 import type { Browser } from 'playwright-core';
 
+import { createRange } from '@/helpers/math';
+
 import { openApp } from './app-page';
 import { launchBrowser } from './browser';
 import { startDevServer } from './dev-server';
@@ -15,6 +17,7 @@ import { expandVariants, type Scene } from './scene';
 const SCENES_DIRECTORY = path.join(__dirname, 'scenes');
 const OUTPUT_DIRECTORY = 'screenshots';
 const ANIMATION_DURATION_MS = 600;
+const PARALLEL_PAGE_COUNT = 3;
 
 const loadScenes = async (): Promise<Scene[]> => {
   const modules: { scenes: Scene[] }[] = await Promise.all(
@@ -50,6 +53,18 @@ const captureScene = async (
   return faults;
 };
 
+const captureQueuedScenes = async (
+  browser: Browser,
+  serverUrl: string,
+  queue: Scene[],
+): Promise<void> => {
+  for (let scene = queue.shift(); scene; scene = queue.shift()) {
+    const faults = await captureScene(browser, serverUrl, scene);
+    console.log([scene.name, ...faults].join('\n  FAULT '));
+    if (faults.length > 0) process.exitCode = 1;
+  }
+};
+
 const getProjectDirectory = (scene: Scene): string =>
   scene.projectDirectory ?? 'dev';
 
@@ -61,13 +76,14 @@ const captureScenes = async (namePattern: RegExp): Promise<void> => {
 
   for (const directory of new Set(scenes.map(getProjectDirectory))) {
     const server = await startDevServer(directory);
-    for (const scene of scenes.filter(
-      (candidate) => getProjectDirectory(candidate) === directory,
-    )) {
-      const faults = await captureScene(browser, server.url, scene);
-      console.log([scene.name, ...faults].join('\n  FAULT '));
-      if (faults.length > 0) process.exitCode = 1;
-    }
+    const queue = scenes.filter(
+      (scene) => getProjectDirectory(scene) === directory,
+    );
+    await Promise.all(
+      createRange(PARALLEL_PAGE_COUNT).map(() =>
+        captureQueuedScenes(browser, server.url, queue),
+      ),
+    );
     server.stop();
   }
   await browser.close();
