@@ -44,7 +44,10 @@ const resolvePackage = (name: string, parentDirectory: string): string => {
     : resolvePackage(name, path.posix.dirname(parentDirectory));
 };
 
-const directoriesByName = new Map<string, string>();
+// A development dependency, but its data ships in src/content/stars.json.
+const directoriesByName = new Map([
+  ['d3-celestial', 'node_modules/d3-celestial'],
+]);
 
 const collectDependencies = (parentDirectory: string): void => {
   const { dependencies = {} } = lockedPackages[parentDirectory] ?? {};
