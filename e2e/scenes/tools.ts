@@ -34,7 +34,8 @@ const enterInvalidAperture = async (page: Page) => {
 };
 
 /** The history renders last, after the figure and chips are measured. */
-const waitForHistory = (page: Page) => page.getByText('Recent').waitFor();
+const waitForHistory = (page: Page) =>
+  page.getByRole('heading', { name: 'Recent' }).waitFor();
 
 const openCameraPicker = (page: Page) => pressButton(page, /^Camera,/);
 

@@ -1,4 +1,5 @@
 import { act, screen, within } from '@testing-library/react-native';
+import { router } from 'expo-router';
 import { Dimensions, ScrollView } from 'react-native';
 
 import { openExposureCalculator } from '@/actions/calculators';
@@ -137,6 +138,12 @@ describe('Tools', () => {
 
     await pressButton('Back');
 
+    expect(screen.getByRole('heading', { name: 'Tools' })).toBeOnTheScreen();
+  });
+
+  it('shows the list after a system back from a linked calculator', async () => {
+    await renderCalculator('npf');
+    await act(async () => router.back());
     expect(screen.getByRole('heading', { name: 'Tools' })).toBeOnTheScreen();
   });
 

@@ -1,1 +1,1 @@
-export { ToolsScreen as default } from '@/screens/tools/ToolsScreen';
+export { CalculatorScreen as default } from '@/screens/tools/ToolsScreen';

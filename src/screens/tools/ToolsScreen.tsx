@@ -34,9 +34,15 @@ const ListPane = (listProps: CalculatorListProps) => {
   );
 };
 
-/** Shows the list, the calculator in the `calculatorId` parameter, or both. */
-export const ToolsScreen = () => {
-  const { calculatorId } = useLocalSearchParams<{ calculatorId?: string }>();
+interface ToolsPageProps {
+  /** The route parameter that holds the calculator's id. */
+  parameterName: 'calculatorId' | 'selectedId';
+}
+
+/** Shows the list, a calculator, or both. */
+const ToolsPage = ({ parameterName }: ToolsPageProps) => {
+  const parameters = useLocalSearchParams<Record<string, string>>();
+  const calculatorId = parameters[parameterName];
   const { isWide, isShort } = useWindowLayout();
   const calculator = findCalculator(calculatorId);
   if (calculatorId && !calculator) return <NotFoundScreen />;
@@ -50,7 +56,7 @@ export const ToolsScreen = () => {
           list={
             <ListPane
               selectedId={selected.id}
-              onSelect={(id) => router.setParams({ calculatorId: id })}
+              onSelect={(id) => router.setParams({ [parameterName]: id })}
             />
           }
           detail={<CalculatorPane calculator={selected} />}
@@ -71,3 +77,10 @@ export const ToolsScreen = () => {
     </Page>
   );
 };
+
+/** Ignores `calculatorId`, which the router also gives to the list below a calculator. */
+export const ToolsScreen = () => <ToolsPage parameterName="selectedId" />;
+
+export const CalculatorScreen = () => (
+  <ToolsPage parameterName="calculatorId" />
+);
