@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View, type ViewProps } from 'react-native';
 
 import { AppText } from './AppText';
@@ -10,6 +10,22 @@ interface CardProps extends ViewProps {
   /** Shown at the far end of the title row. */
   accessory?: ReactNode;
 }
+
+const CardTitle = memo(function CardTitle({
+  title,
+  icon,
+  accessory,
+}: Pick<CardProps, 'title' | 'icon' | 'accessory'>) {
+  return (
+    <View className="mb-1 flex-row items-center gap-2">
+      {icon}
+      <AppText role="heading" variant="subheading" className="flex-1">
+        {title}
+      </AppText>
+      {accessory}
+    </View>
+  );
+});
 
 export const Card = ({
   title,
@@ -24,13 +40,7 @@ export const Card = ({
     {...viewProps}
   >
     {title !== undefined && (
-      <View className="mb-1 flex-row items-center gap-2">
-        {icon}
-        <AppText role="heading" variant="subheading" className="flex-1">
-          {title}
-        </AppText>
-        {accessory}
-      </View>
+      <CardTitle title={title} icon={icon} accessory={accessory} />
     )}
     {children}
   </View>

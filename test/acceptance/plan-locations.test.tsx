@@ -4,7 +4,7 @@ import { openLocations } from '@/actions/navigation';
 
 import { createNumberedPlaces } from '../../dev/numbered-places';
 import { AMMERSEE, LAKE_TEKAPO } from '../../dev/sample-places';
-import { fillField, pressButton, renderApp } from '../app';
+import { fillField, pressButton, pressTab, renderApp } from '../app';
 import {
   readStoredPlaces,
   renderLocations,
@@ -54,6 +54,17 @@ describe('acceptance check 2: offline planning', () => {
       screen.getByLabelText(/^Golden hour, 20:30–21:44/),
     ).toBeOnTheScreen();
     expect(screen.getByTestId('moon-card')).toBeOnTheScreen();
+  });
+
+  it('shows a calculator result in Tools', async () => {
+    await renderApp({ scenario });
+    await addPlace('48.0, 11.0');
+
+    await pressTab('Tools');
+    await pressButton('500 rule');
+    await fillField('Focal length', '20');
+
+    expect(screen.getByLabelText(/, 25\.0\ss$/)).toBeOnTheScreen();
   });
 });
 

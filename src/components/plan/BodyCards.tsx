@@ -14,6 +14,8 @@ import { MoonGlyph } from '../MoonGlyph';
 import { BodyRows } from './BodyRows';
 import type { PlanCardProps } from './props';
 
+const SUN_ICON = <Icon name="white-balance-sunny" size={20} color="sun" />;
+
 /** The sun card and the moon card, side by side where they fit. */
 export const BodyCards = (cardProps: PlanCardProps) => {
   const { site, instantMs } = cardProps;
@@ -33,7 +35,7 @@ export const BodyCards = (cardProps: PlanCardProps) => {
       <Card
         testID="sun-card"
         title={t('common.bodies.sun')}
-        icon={<Icon name="white-balance-sunny" size={20} color="sun" />}
+        icon={SUN_ICON}
         className={cardClass}
       >
         <BodyRows body="sun" {...cardProps} />

@@ -11,6 +11,8 @@ import { LightBar } from './LightBar';
 import { LightPeriods } from './LightPeriods';
 import type { PlanCardProps } from './props';
 
+const LIGHT_ICON = <Icon name="weather-sunset" size={20} color="golden" />;
+
 export const LightCard = ({ site, instantMs, timeFormat }: PlanCardProps) => {
   const { t } = useTranslation();
   const date = getLocalDate(instantMs, site.timezone);
@@ -20,10 +22,7 @@ export const LightCard = ({ site, instantMs, timeFormat }: PlanCardProps) => {
   const phase = t(`common.lightPhases.${computeLightPhase(site, instantMs)}`);
 
   return (
-    <Card
-      title={t('plan.light.title')}
-      icon={<Icon name="weather-sunset" size={20} color="golden" />}
-    >
+    <Card title={t('plan.light.title')} icon={LIGHT_ICON}>
       <View
         accessible
         role="img"

@@ -16,16 +16,21 @@ const MIN_REGULAR_WIDTH = 352;
 export const MilkyWaySummary = (cardProps: PlanCardProps) => {
   const { site, instantMs, timeFormat } = cardProps;
   const nightDate = getTonightDate(site, instantMs);
-  const night = getNight(site, nightDate);
-  const headline = useMemo(
-    () => describeCoreWindow(night, nightDate, timeFormat),
-    [night, nightDate, timeFormat],
-  );
   const { fontScale } = useWindowDimensions();
   const { size, onLayout } = useLayoutSize();
   const isCompact =
     timeFormat.clockFormat === '12' ||
     (size !== null && size.width < MIN_REGULAR_WIDTH * fontScale);
+  const headline = useMemo(() => {
+    const night = getNight(site, nightDate);
+    return (
+      <Headline
+        {...describeCoreWindow(night, nightDate, timeFormat)}
+        isCompact={isCompact}
+        accessory={<ScoreBadge night={night} />}
+      />
+    );
+  }, [site, nightDate, timeFormat, isCompact]);
 
   return (
     <View
@@ -33,11 +38,7 @@ export const MilkyWaySummary = (cardProps: PlanCardProps) => {
       className="gap-2.5 px-3.5 py-3"
       onLayout={onLayout}
     >
-      <Headline
-        {...headline}
-        isCompact={isCompact}
-        accessory={<ScoreBadge night={night} />}
-      />
+      {headline}
       <CoreStats {...cardProps} nightDate={nightDate} isCompact={isCompact} />
     </View>
   );

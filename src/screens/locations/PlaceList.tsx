@@ -92,7 +92,8 @@ export const PlaceList = ({
       contentContainerClassName="grow gap-2.5 px-[11px] pb-4"
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
-      windowSize={7}
+      initialNumToRender={8}
+      windowSize={3}
     />
   );
 };
