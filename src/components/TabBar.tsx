@@ -56,7 +56,12 @@ export const TabBar = ({
             onPress={() => selectTab(routeName)}
             className={`min-h-[54px] flex-1 items-center justify-center gap-0.5 active:opacity-70 ${isSideRail ? 'max-h-20 w-[76px]' : 'pt-1'}`}
           >
-            <Icon name={icon} size={25} color={color} />
+            {/* In red mode, colour alone does not mark the active tab. */}
+            <View
+              className={`h-7 w-[52px] items-center justify-center rounded-[14px] border ${isActive ? 'border-outline bg-raised' : 'border-transparent'}`}
+            >
+              <Icon name={icon} size={23} color={color} />
+            </View>
             <AppText
               variant="captionStrong"
               color={color}
