@@ -1,11 +1,6 @@
-import { HOUR_MS, SECOND_MS } from '@/helpers/duration';
-import { clamp, toRadians } from '@/helpers/math';
-import {
-  computeDotProduct,
-  computeSeparationDeg,
-  subtractVectors,
-  type Vector,
-} from '@/helpers/vector';
+import { HOUR_MS } from '@/helpers/duration';
+import { toRadians } from '@/helpers/math';
+import { computeSeparationDeg, type Vector } from '@/helpers/vector';
 
 import { toHorizonVector } from './horizon';
 import { findHourAngleTimesMs } from './hour-angle';
@@ -15,8 +10,10 @@ import type { Body, HorizontalCoordinates, Interval, Observer } from './types';
 
 /** Covers the parallax and refraction that the hour angle estimate ignores. */
 const ESTIMATE_MARGIN_DEG = 2;
-const MAX_STEP_RATIO = 0.7;
-const TIME_TOLERANCE_MS = 500;
+
+/** Each grid extends one step of the previous grid to either side. */
+const GRID_STEPS_MS = [128_000, 16_000, 2000, 250];
+const GRID_RADIUS = 8;
 
 /** `altitudeDeg` is apparent: it is compared with the refracted altitude. */
 export interface AlignmentTarget extends HorizontalCoordinates {
@@ -38,32 +35,24 @@ const computeHourAngleRad = (
 };
 
 /**
- * Gauss-Newton steps along the body's path towards `targetDirection`. Where
- * refraction bends the path, full steps oscillate, so each step is limited to
- * a fraction of the previous one.
+ * Scans successively finer grids around `estimateMs`. Refraction puts corners
+ * in the path, at which a gradient method can stop short of the minimum.
  */
-const findClosestApproachMs = (
-  computeDirection: (instantMs: number) => Vector,
-  targetDirection: Vector,
+const findClosestApproach = (
+  computeTargetSeparationDeg: (instantMs: number) => number,
   estimateMs: number,
-): number => {
-  let instantMs = estimateMs;
-  let maxStepMs = HOUR_MS;
-  while (maxStepMs > TIME_TOLERANCE_MS) {
-    const direction = computeDirection(instantMs);
-    const velocity = subtractVectors(
-      computeDirection(instantMs + SECOND_MS),
-      direction,
-    );
-    const offset = subtractVectors(targetDirection, direction);
-    const fullStepMs =
-      (SECOND_MS * computeDotProduct(offset, velocity)) /
-      computeDotProduct(velocity, velocity);
-    const stepMs = clamp(fullStepMs, -maxStepMs, maxStepMs);
-    instantMs += stepMs;
-    maxStepMs = Math.abs(stepMs) * MAX_STEP_RATIO;
+): Alignment => {
+  let closest = { instantMs: estimateMs, separationDeg: Infinity };
+  for (const stepMs of GRID_STEPS_MS) {
+    const centerMs = closest.instantMs;
+    for (let index = -GRID_RADIUS; index <= GRID_RADIUS; index += 1) {
+      const instantMs = centerMs + index * stepMs;
+      const separationDeg = computeTargetSeparationDeg(instantMs);
+      if (separationDeg < closest.separationDeg)
+        closest = { instantMs, separationDeg };
+    }
   }
-  return Math.round(instantMs);
+  return closest;
 };
 
 /**
@@ -96,17 +85,9 @@ export const findAlignments = (
         computeTargetSeparationDeg(estimateMs) <=
         target.toleranceDeg + ESTIMATE_MARGIN_DEG,
     )
-    .map((estimateMs) => {
-      const instantMs = findClosestApproachMs(
-        computeDirection,
-        targetDirection,
-        estimateMs,
-      );
-      return {
-        instantMs,
-        separationDeg: computeTargetSeparationDeg(instantMs),
-      };
-    })
+    .map((estimateMs) =>
+      findClosestApproach(computeTargetSeparationDeg, estimateMs),
+    )
     .filter(
       ({ instantMs, separationDeg }) =>
         separationDeg <= target.toleranceDeg &&
