@@ -8,7 +8,7 @@ import {
   LONG_NAME_PLACE,
 } from './sample-places';
 
-export const createShot = (
+const createShot = (
   title: string,
   isoTime: string,
   { name, lat, lon, timezone }: NamedSite,

@@ -6,7 +6,7 @@ import { createStorageEntries, type SavedState } from '../dev/saved-state';
 /** The first request waits for Metro to build the bundle. */
 const NAVIGATION_TIMEOUT_MS = 600_000;
 
-export const DEVICES = {
+const DEVICES = {
   phone: { width: 390, height: 844, insets: { top: 47, bottom: 34 } },
   small: { width: 320, height: 568, insets: { top: 20 } },
   landscape: {

@@ -1,4 +1,4 @@
-export const RADIANS_PER_DEGREE = Math.PI / 180;
+const RADIANS_PER_DEGREE = Math.PI / 180;
 
 export const toRadians = (angleDeg: number): number =>
   angleDeg * RADIANS_PER_DEGREE;

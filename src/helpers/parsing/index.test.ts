@@ -10,8 +10,6 @@ import {
   parseHeight,
   parseInteger,
   parseIso,
-  parseLatitude,
-  parseLongitude,
   parseNumber,
   parseShutter,
 } from '.';
@@ -93,8 +91,6 @@ describe('arbitrary text', () => {
       parseHeight: (text) => parseHeight(text, 'metric'),
       parseInteger,
       parseIso,
-      parseLatitude,
-      parseLongitude,
       parseNumber: (text) => parseNumber(text, ['mm']),
       parseShutter,
     }),

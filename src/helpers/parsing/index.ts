@@ -1,5 +1,5 @@
 export { parseAngle } from './angle';
-export { parseCoordinates, parseLatitude, parseLongitude } from './coordinates';
+export { parseCoordinates } from './coordinates';
 export { parseDuration, parseShutter } from './duration';
 export { parseAperture, parseIso } from './exposure';
 export { parseDistance, parseHeight } from './length';

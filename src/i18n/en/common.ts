@@ -41,8 +41,6 @@ export const common = {
     lastQuarter: 'Last quarter',
     waningCrescent: 'Waning crescent',
   },
-  sunUpAllDay: 'Sun up all day',
-  sunDownAllDay: 'Sun down all day',
   currentPosition: 'Current position',
   changeLocation: 'Change location, {{name}}',
   approximate: 'approximate',

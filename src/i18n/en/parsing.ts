@@ -26,8 +26,6 @@ export const parsing = {
   invalidAngle: 'Enter degrees, like 12.5 or 12°30′.',
   minutesOutOfRange: 'Minutes and seconds must be under 60.',
 
-  invalidLatitude: 'Enter one latitude, like 48.5 or 48°30′N.',
-  invalidLongitude: 'Enter one longitude, like 11.25 or 11°15′E.',
   latitudeOutOfRange: 'Latitude must be from −90 to 90.',
   longitudeOutOfRange: 'Longitude must be from −180 to 180.',
   notLatitude: 'That is a longitude. Latitude is N or S.',

@@ -26,8 +26,8 @@ export const plan = {
   sun: {
     noRise: 'No sunrise today',
     noSet: 'No sunset today',
-    upAllDay: '$t(common.sunUpAllDay)',
-    downAllDay: '$t(common.sunDownAllDay)',
+    upAllDay: 'Sun up all day',
+    downAllDay: 'Sun down all day',
   },
   core: {
     visible: 'Core visible {{times}}',

@@ -2,20 +2,18 @@ import { i18n } from '@/i18n';
 
 import { normalizeText } from '../normalize';
 import { type ParseResult, rejectInput, rejectWithMessage } from '../result';
-import { type Axis, matchCoordinate, resolveCoordinate } from './axis';
 import { isLink, parseLink, splitWords } from './link';
-import { normalizeNotation } from './notation';
 import { type Coordinates, parsePair } from './pair';
-import { hasAmbiguousSecondLetter } from './second-letter';
 
 const MAX_TEXT_LENGTH = 2000;
 
-const rejectLongText = (): ParseResult<never> =>
-  rejectWithMessage(i18n.t('parsing.tooLong', { maxLength: MAX_TEXT_LENGTH }));
-
 /** Parses a written pair, a map link, or shared text that contains one link. */
 export const parseCoordinates = (text: string): ParseResult<Coordinates> => {
-  if (text.length > MAX_TEXT_LENGTH) return rejectLongText();
+  if (text.length > MAX_TEXT_LENGTH) {
+    return rejectWithMessage(
+      i18n.t('parsing.tooLong', { maxLength: MAX_TEXT_LENGTH }),
+    );
+  }
 
   const words = splitWords(normalizeText(text));
   const [link, secondLink] = Array.from(new Set(words.filter(isLink)));
@@ -28,23 +26,3 @@ export const parseCoordinates = (text: string): ParseResult<Coordinates> => {
   const linkResult = parseLink(link);
   return !linkResult.ok && pairResult.ok ? pairResult : linkResult;
 };
-
-const parseAxis = (text: string, axis: Axis): ParseResult<number> => {
-  if (text.length > MAX_TEXT_LENGTH) return rejectLongText();
-
-  const token = matchCoordinate(normalizeNotation(text));
-  if (!token) {
-    return rejectInput(axis === 'lat' ? 'invalidLatitude' : 'invalidLongitude');
-  }
-  return axis === 'lat' && hasAmbiguousSecondLetter(text, token)
-    ? rejectInput('ambiguousSecondLetter')
-    : resolveCoordinate(token, axis);
-};
-
-/** Parses degrees north, from −90 to 90. */
-export const parseLatitude = (text: string): ParseResult<number> =>
-  parseAxis(text, 'lat');
-
-/** Parses degrees east, from −180 to 180. */
-export const parseLongitude = (text: string): ParseResult<number> =>
-  parseAxis(text, 'lon');
