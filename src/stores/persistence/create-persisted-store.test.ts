@@ -23,6 +23,16 @@ describe('a mutation before hydration', () => {
     expect(await readSavedPlaces()).toEqual([AMMERSEE, SVALBARD]);
   });
 
+  it('is written once', async () => {
+    AsyncStorage.setItem.mockClear();
+    await insertPlace(SVALBARD);
+    expect(AsyncStorage.setItem).toHaveBeenCalledTimes(1);
+  });
+
+  it('resolves to true once it is saved', async () => {
+    expect(await insertPlace(SVALBARD)).toBe(true);
+  });
+
   it('is applied once if the read is already in progress', async () => {
     await Promise.all([
       placesStore.hydrate(),

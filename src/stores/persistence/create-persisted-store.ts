@@ -16,7 +16,7 @@ interface PersistedState<Data> {
   /** Nothing is written unless this is `hydrated`. */
   status: 'initial' | 'failed' | 'hydrated';
   pendingMutations: Mutation<Data>[];
-  activeRead: Promise<void> | null;
+  activeRead: Promise<boolean> | null;
 }
 
 export interface Hydratable {
@@ -56,14 +56,15 @@ export const createPersistedStore = <Data extends object>(
     }
   };
 
-  const loadData = async (): Promise<void> => {
+  /** Resolves to whether it saved pending mutations. */
+  const loadData = async (): Promise<boolean> => {
     const result = await readData(key, format).catch(
       () => ({ status: 'readFailed' }) as const,
     );
     if (result.status === 'readFailed' || result.status === 'newerVersion') {
       setState({ status: 'failed', activeRead: null });
       reportStorageProblem({ storeName, kind: result.status, retry: hydrate });
-      return;
+      return false;
     }
 
     const { pendingMutations } = getState();
@@ -82,14 +83,17 @@ export const createPersistedStore = <Data extends object>(
         onDismiss: saveData,
       });
     }
-    if (pendingMutations.length > 0) await saveData();
+    return pendingMutations.length > 0 && saveData();
+  };
+
+  const startOrJoinRead = (): Promise<boolean> => {
+    const activeRead = getState().activeRead ?? loadData();
+    setState({ activeRead });
+    return activeRead;
   };
 
   const hydrate = async (): Promise<void> => {
-    const { status, activeRead } = getState();
-    if (status === 'hydrated') return;
-    if (!activeRead) setState({ activeRead: loadData() });
-    await getState().activeRead;
+    if (getState().status !== 'hydrated') await startOrJoinRead();
   };
 
   const rehydrate = (): Promise<void> => {
@@ -108,11 +112,9 @@ export const createPersistedStore = <Data extends object>(
     mutateData: async (mutation: Mutation<Data>): Promise<boolean> => {
       const { data, status, pendingMutations } = getState();
       setState({ data: applyMutation(data, mutation) });
-      if (status !== 'hydrated') {
-        setState({ pendingMutations: [...pendingMutations, mutation] });
-        await hydrate();
-      }
-      return getState().status === 'hydrated' && saveData();
+      if (status === 'hydrated') return saveData();
+      setState({ pendingMutations: [...pendingMutations, mutation] });
+      return startOrJoinRead();
     },
   };
 };
