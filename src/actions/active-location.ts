@@ -1,3 +1,4 @@
+import { isSameSite } from '@/helpers/site';
 import type { Services } from '@/services';
 import { GPS_PLACE_ID, setActivePlaceId } from '@/stores/location.store';
 import { placesStore } from '@/stores/places.store';
@@ -28,11 +29,8 @@ export const activateSite = (site: NamedSite): void => {
   const place = placesStore
     .getData()
     .places.find(
-      ({ name, lat, lon, timezone }) =>
-        name === site.name &&
-        lat === site.lat &&
-        lon === site.lon &&
-        timezone === site.timezone,
+      (savedPlace) =>
+        savedPlace.name === site.name && isSameSite(savedPlace, site),
     );
   if (place) activatePlace(place.id);
   else setTemporarySite(site);

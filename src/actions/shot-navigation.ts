@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 
-import { isSameSite } from '@/helpers/shots/saved-shots';
+import { isSameSite } from '@/helpers/site';
 import { setSkyMode, skyStore } from '@/stores/sky.store';
 import type { NamedSite, Site } from '@/types/location';
 

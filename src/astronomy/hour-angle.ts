@@ -102,7 +102,10 @@ export const findTransitTimesMs = (
   interval: Interval,
 ): number[] => findHourAngleTimesMs(body, observer, 0, interval);
 
-const computeDeclinationRad = (body: Body, instantMs: number): number => {
+export const computeDeclinationRad = (
+  body: Body,
+  instantMs: number,
+): number => {
   const { x, y, z } = computeGeocentricVector(body, instantMs);
   return Math.atan2(z, Math.sqrt(x * x + y * y));
 };

@@ -27,7 +27,12 @@ export {
   type MoonPhaseName,
   type PrincipalPhase,
 } from './moon-phase';
-export { computeNight, type Night, type NoCoreReason } from './night';
+export {
+  computeNight,
+  hasVisibleCore,
+  type Night,
+  type NoCoreReason,
+} from './night';
 export { computePosition } from './position';
 export { applyRefraction } from './refraction';
 export { MAX_SCORE_PARTS, type ScoreParts } from './score';

@@ -1,3 +1,5 @@
+import { roundToMinute } from '@/helpers/duration';
+
 import type { Interval } from './types';
 
 export const getDurationMs = ({ startMs, endMs }: Interval): number =>
@@ -13,6 +15,14 @@ export const containsInstant = (
 
 export const sumDurationsMs = (intervals: Interval[]): number =>
   intervals.reduce((totalMs, interval) => totalMs + getDurationMs(interval), 0);
+
+/** Rounds each end to the minute first, so that the total agrees with displayed times. */
+export const sumRoundedDurationsMs = (intervals: Interval[]): number =>
+  intervals.reduce(
+    (totalMs, { startMs, endMs }) =>
+      totalMs + roundToMinute(endMs) - roundToMinute(startMs),
+    0,
+  );
 
 export const findLongestInterval = (
   intervals: Interval[],

@@ -165,3 +165,6 @@ export const computeNight = (observer: Observer, interval: Interval): Night => {
     ),
   };
 };
+
+export const hasVisibleCore = (night: Night): boolean =>
+  night.coreVisibleMs > 0;

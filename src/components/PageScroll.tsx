@@ -9,6 +9,9 @@ const KEYBOARD_CLEARANCE = 64;
 export const PAGE_CONTENT_CLASSES =
   'w-full max-w-[720px] grow gap-2.5 self-center px-4 pb-4';
 
+/** The same centred column, for a page that holds its own list or panes. */
+export const PAGE_COLUMN_CLASSES = 'w-full max-w-[720px] flex-1 self-center';
+
 interface PageScrollProps {
   /** Lifts the limit that keeps one column readable on a tablet. */
   isFullWidth?: boolean;

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import type { Night } from '@/astronomy';
+import { hasVisibleCore, type Night } from '@/astronomy';
 
 import { Badge } from './Badge';
 
@@ -13,7 +13,7 @@ export const ScoreBadge = ({ night }: ScoreBadgeProps) => {
   return (
     <Badge
       label={t('night.score', { score: night.score })}
-      dotColor={night.coreVisibleMs > 0 ? 'accent' : 'muted'}
+      dotColor={hasVisibleCore(night) ? 'accent' : 'muted'}
     />
   );
 };

@@ -1,6 +1,6 @@
 import { Path, Svg } from 'react-native-svg';
 
-import { hasVisibleCore } from '@/helpers/calendar/ranking';
+import { hasVisibleCore } from '@/astronomy';
 import type { HeatMapNight } from '@/helpers/calendar/year';
 import { getDayOfMonth } from '@/helpers/date';
 import { usePalette } from '@/theme/PaletteProvider';

@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 
-import type { Night } from '@/astronomy';
-import { hasVisibleCore } from '@/helpers/calendar/ranking';
+import { hasVisibleCore, type Night } from '@/astronomy';
 import { getScoreColor } from '@/helpers/calendar/score';
 import { usePalette } from '@/theme/PaletteProvider';
 

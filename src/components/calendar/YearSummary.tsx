@@ -1,11 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
+import { hasVisibleCore } from '@/astronomy';
 import { formatDayAndMonth } from '@/helpers/calendar/night-text';
-import {
-  type DatedNight,
-  findBestNight,
-  hasVisibleCore,
-} from '@/helpers/calendar/ranking';
+import { type DatedNight, findBestNight } from '@/helpers/calendar/ranking';
 import { getMonth } from '@/helpers/date';
 import { formatShortDate, formatTotalDuration } from '@/helpers/format';
 

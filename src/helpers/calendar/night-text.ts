@@ -1,5 +1,6 @@
 import {
   computePosition,
+  hasVisibleCore,
   type Interval,
   type Night,
   type Observer,
@@ -21,7 +22,7 @@ import {
   formatTotalDuration,
   type TimeFormat,
 } from '../format';
-import { type DatedNight, hasVisibleCore } from './ranking';
+import { type DatedNight } from './ranking';
 
 interface NightFact {
   label: string;

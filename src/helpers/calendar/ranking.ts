@@ -1,9 +1,8 @@
-import { type Night, sumDurationsMs } from '@/astronomy';
+import { hasVisibleCore, type Night, sumRoundedDurationsMs } from '@/astronomy';
 import type { Site } from '@/types/location';
 
 import { getNight } from '../almanac';
 import { listMonthDates } from '../date';
-import { roundToMinute } from '../duration';
 
 export interface DatedNight extends Night {
   date: string;
@@ -13,20 +12,15 @@ export interface DatedNight extends Night {
 
 export const getDatedNight = (site: Site, date: string): DatedNight => {
   const night = getNight(site, date);
-  const roundedIntervals = night.coreVisibleIntervals.map(
-    ({ startMs, endMs }) => ({
-      startMs: roundToMinute(startMs),
-      endMs: roundToMinute(endMs),
-    }),
-  );
-  return { ...night, date, displayedCoreMs: sumDurationsMs(roundedIntervals) };
+  return {
+    ...night,
+    date,
+    displayedCoreMs: sumRoundedDurationsMs(night.coreVisibleIntervals),
+  };
 };
 
 export const listMonthNights = (site: Site, month: string): DatedNight[] =>
   listMonthDates(month).map((date) => getDatedNight(site, date));
-
-export const hasVisibleCore = (night: Night): boolean =>
-  night.coreVisibleMs > 0;
 
 /** Returns whether the last core window of `night` has ended. False if it has none. */
 export const hasCoreEnded = (night: Night, nowMs: number): boolean =>

@@ -1,4 +1,3 @@
-import { i18n } from '@/i18n';
 import type { Units } from '@/types/settings';
 
 import {
@@ -7,6 +6,7 @@ import {
   METRES_PER_MILE,
 } from '../units';
 import { formatDecimal } from './number';
+import { appendUnit, getUnitSymbol } from './quantity';
 
 const SCALES = {
   metric: {
@@ -23,15 +23,17 @@ type Scale = (typeof SCALES)[Units]['small' | 'large'];
 
 /** The unit of an elevation or a height: "m" or "ft". */
 export const formatElevationUnit = (units: Units): string =>
-  i18n.t(`format.lengthUnits.${SCALES[units].small.key}`);
+  getUnitSymbol(SCALES[units].small.key);
 
 /** "1540 m" or "5052 ft". */
-export const formatElevation = (elevationM: number, units: Units): string =>
-  `${formatDecimal(elevationM / SCALES[units].small.lengthM)}\u00a0${formatElevationUnit(units)}`;
+export const formatElevation = (elevationM: number, units: Units): string => {
+  const { key, lengthM } = SCALES[units].small;
+  return appendUnit(formatDecimal(elevationM / lengthM), key);
+};
 
 const formatOnScale = (distanceM: number, { key, lengthM }: Scale): string => {
   const value = distanceM / lengthM;
-  return `${formatDecimal(value, value < 10 ? 1 : 0)}\u00a0${i18n.t(`format.lengthUnits.${key}`)}`;
+  return appendUnit(formatDecimal(value, value < 10 ? 1 : 0), key);
 };
 
 /** "0.4 m", "25 m" or "82 ft". */

@@ -1,4 +1,4 @@
-import type { Interval } from '@/astronomy';
+import { type Interval, sumRoundedDurationsMs } from '@/astronomy';
 import { i18n } from '@/i18n';
 import type { ClockFormat } from '@/types/settings';
 
@@ -99,13 +99,7 @@ export const formatDuration = (durationMs: number): string => {
 
 /** Sums the rounded ends, so that the total agrees with `formatTimeRanges`. */
 export const formatTotalDuration = (intervals: Interval[]): string =>
-  formatDuration(
-    intervals.reduce(
-      (totalMs, { startMs, endMs }) =>
-        totalMs + roundToMinute(endMs) - roundToMinute(startMs),
-      0,
-    ),
-  );
+  formatDuration(sumRoundedDurationsMs(intervals));
 
 /** "UTC−6", "UTC+5:45" or "UTC+0". */
 export const formatUtcOffset = (

@@ -2,6 +2,7 @@ import {
   computeLightPhase,
   computePosition,
   getMidpointMs,
+  hasVisibleCore,
   type Interval,
   type Night,
 } from '@/astronomy';
@@ -51,7 +52,7 @@ export const describeCoreWindow = (
   timeFormat: TimeFormat,
 ): HeadlineText => {
   const nightName = formatNightName(nightDate);
-  if (night.coreVisibleMs === 0) {
+  if (!hasVisibleCore(night)) {
     return {
       title: i18n.t('plan.core.notVisible'),
       subtitle: joinFacts(nightName, formatNoCoreReasons(night)),

@@ -1,5 +1,5 @@
 import { applyRefraction, getDurationMs } from '@/astronomy';
-import { computeGeocentricVector } from '@/astronomy/ephemeris';
+import { computeDeclinationRad } from '@/astronomy/hour-angle';
 import { findRoot } from '@/astronomy/root-finding';
 import type { ShotSearch } from '@/types/shot-search';
 
@@ -24,8 +24,7 @@ const findDeclinationRange = ({ body, interval }: ShotSearch): AngleRange => {
   const dayCount = Math.ceil(getDurationMs(interval) / DAY_MS);
   const declinationsDeg = createRange(dayCount + 1).map((dayIndex) => {
     const instantMs = interval.startMs + dayIndex * DAY_MS;
-    const { x, y, z } = computeGeocentricVector(body, instantMs);
-    return toDegrees(Math.atan2(z, Math.hypot(x, y)));
+    return toDegrees(computeDeclinationRad(body, instantMs));
   });
   return {
     minDeg: Math.min(...declinationsDeg),

@@ -7,10 +7,7 @@ import {
   type ShotDraft,
 } from '@/types/shot';
 
-export const isSameSite = (first: Site, second: Site): boolean =>
-  first.lat === second.lat &&
-  first.lon === second.lon &&
-  first.timezone === second.timezone;
+import { isSameSite } from '../site';
 
 /** Renames a GPS location, which is no longer the current position later on. */
 export const toShotSite = (location: ActiveLocation): NamedSite => ({

@@ -69,5 +69,4 @@ export const format = {
   days_other: '{{count}}\u00a0days',
   percent: '{{value}}%',
   utcOffset: 'UTC{{offset}}',
-  lengthUnits: { m: 'm', km: 'km', ft: 'ft', mi: 'mi' },
 } as const;

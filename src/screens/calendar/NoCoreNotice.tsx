@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { openLocations } from '@/actions/navigation';
+import { hasVisibleCore } from '@/astronomy';
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
@@ -12,7 +13,7 @@ import {
   listFollowingDates,
   type MonthOutlook,
 } from '@/helpers/calendar/month';
-import { getDatedNight, hasVisibleCore } from '@/helpers/calendar/ranking';
+import { getDatedNight } from '@/helpers/calendar/ranking';
 import { formatCompactDate } from '@/helpers/format';
 import { useIncrementalResults } from '@/hooks/useIncrementalResults';
 import type { Site } from '@/types/location';

@@ -13,7 +13,10 @@ import { IconButton } from '@/components/IconButton';
 import { ListRow } from '@/components/ListRow';
 import { Page } from '@/components/Page';
 import { PageHeader } from '@/components/PageHeader';
-import { PAGE_CONTENT_CLASSES } from '@/components/PageScroll';
+import {
+  PAGE_COLUMN_CLASSES,
+  PAGE_CONTENT_CLASSES,
+} from '@/components/PageScroll';
 import { Spinner } from '@/components/Spinner';
 import { useHydration } from '@/hooks/useHydration';
 import { cameraProfilesStore } from '@/stores/camera-profiles.store';
@@ -48,7 +51,7 @@ export const CameraProfilesScreen = () => {
 
   return (
     <Page>
-      <View className="w-full max-w-[720px] flex-1 self-center">
+      <View className={PAGE_COLUMN_CLASSES}>
         <PageHeader title={t('cameraProfiles.title')} onBack={navigateBack} />
         <FlatList
           data={profiles}

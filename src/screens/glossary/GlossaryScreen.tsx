@@ -9,7 +9,7 @@ import { GlossaryList } from '@/components/glossary/GlossaryList';
 import { GlossaryTermSheet } from '@/components/glossary/GlossaryTermSheet';
 import { Page } from '@/components/Page';
 import { PageHeader } from '@/components/PageHeader';
-import { PageScroll } from '@/components/PageScroll';
+import { PAGE_COLUMN_CLASSES, PageScroll } from '@/components/PageScroll';
 import { SearchField } from '@/components/SearchField';
 import type { GlossaryTermId } from '@/content/glossary';
 import { searchGlossary } from '@/helpers/glossary/search';
@@ -29,7 +29,7 @@ export const GlossaryScreen = () => {
   return (
     <Page>
       <PageHeader title={t('glossary.title')} onBack={navigateBack} />
-      <View className="w-full max-w-[720px] flex-1 self-center">
+      <View className={PAGE_COLUMN_CLASSES}>
         <View className="px-4 pb-1">
           <SearchField
             label={t('glossary.search')}

@@ -9,7 +9,7 @@ import { Card } from '@/components/Card';
 import { Icon } from '@/components/Icon';
 import { IconButton } from '@/components/IconButton';
 import { PageHeader } from '@/components/PageHeader';
-import { PageScroll } from '@/components/PageScroll';
+import { PAGE_COLUMN_CLASSES, PageScroll } from '@/components/PageScroll';
 import { ShotSummary } from '@/components/shots/ShotSummary';
 import { useActiveLocation } from '@/hooks/useActiveLocation';
 import { useNowMs } from '@/hooks/useNowMs';
@@ -36,7 +36,7 @@ export const ShotDetail = ({ shot, onDelete, onBack }: ShotDetailProps) => {
   const { clockFormat } = timeFormat;
 
   return (
-    <View className="w-full max-w-[720px] flex-1 self-center">
+    <View className={PAGE_COLUMN_CLASSES}>
       <PageHeader title={t('shots.detail.title')} onBack={onBack}>
         <IconButton
           icon="pencil-outline"

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { Banner } from '@/components/Banner';
 import { PageHeader } from '@/components/PageHeader';
+import { PAGE_COLUMN_CLASSES } from '@/components/PageScroll';
 import { SectionHeader } from '@/components/SectionHeader';
 import { SearchProgress } from '@/components/shots/SearchProgress';
 import { TargetStats } from '@/components/shots/TargetStats';
@@ -84,7 +85,7 @@ export const ShotMatches = ({ search, onBack }: ShotMatchesProps) => {
   );
 
   return (
-    <View className="w-full max-w-[720px] flex-1 self-center">
+    <View className={PAGE_COLUMN_CLASSES}>
       <PageHeader
         title={t(`shots.results.titles.${search.body}`)}
         onBack={onBack}

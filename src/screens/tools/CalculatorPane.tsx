@@ -6,6 +6,7 @@ import type { Calculator } from '@/calculators/calculator';
 import { GlossaryTermSheet } from '@/components/glossary/GlossaryTermSheet';
 import { IconButton } from '@/components/IconButton';
 import { PageHeader } from '@/components/PageHeader';
+import { PAGE_COLUMN_CLASSES } from '@/components/PageScroll';
 import { Spinner } from '@/components/Spinner';
 
 import { CalculatorContent } from './CalculatorContent';
@@ -24,7 +25,7 @@ export const CalculatorPane = ({ calculator, onBack }: CalculatorPaneProps) => {
   const name = t(`calculators.list.${calculator.id}.name`);
 
   return (
-    <View className="w-full max-w-[720px] flex-1 self-center">
+    <View className={PAGE_COLUMN_CLASSES}>
       <PageHeader title={name} onBack={onBack}>
         <IconButton
           icon="help-circle-outline"

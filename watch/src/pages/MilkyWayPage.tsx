@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { hasVisibleCore } from '@/astronomy';
 import type { PlanCardProps } from '@/components/plan/props';
 import { ScoreBadge } from '@/components/ScoreBadge';
 import { getNight, getTonightDate } from '@/helpers/almanac';
@@ -22,7 +23,7 @@ export const MilkyWayPage = ({
   const { t } = useTranslation();
   const nightDate = getTonightDate(site, instantMs);
   const night = getNight(site, nightDate);
-  const isVisible = night.coreVisibleMs > 0;
+  const isVisible = hasVisibleCore(night);
   const times = formatTimeRanges(night.coreVisibleIntervals, timeFormat);
 
   return (
